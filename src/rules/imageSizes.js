@@ -1,0 +1,7 @@
+/** How each kind of image is prepared. None is ever enlarged. */
+export const IMAGE_SIZES = {
+  stored: {longEdge: 2000, quality: 0.8, format: 'jpeg'},
+  print: {longEdge: 1200, quality: 0.8, format: 'jpeg'},
+  thumbnail: {longEdge: 360, quality: 0.7, format: 'jpeg'},
+  logo: {longEdge: 600, quality: 1, format: 'png'},
+};

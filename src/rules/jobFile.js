@@ -1,0 +1,68 @@
+/**
+ * @typedef {object} JobFile A job with everything in it. Every `fileUri` is
+ *   relative to the data folder, and an optional value is null when absent.
+ * @property {{id, number, plate, model, year, color, vin, customerName, jobDate,
+ *   nextMaintenanceDate, status, revision, createdAt, updatedAt}} job
+ *   `revision` rises with every change to what a PDF could print.
+ * @property {{id, name, productName, workRecord, maintenanceNotes,
+ *   photos: Photo[]}[]} menus In order, as are their photos.
+ * @property {{termMonths, startDate, coverage, exclusions, followsDefaults,
+ *   followsJobDate}} warranty
+ * @property {?{signerName, fileUri, signedAt, snapshot}} signature
+ *
+ * @typedef {{id, menuId, stage, fileUri, comment, width, height, takenAt,
+ *   imported}} Photo For an imported photo, `takenAt` is the time of import.
+ */
+import {STAGES} from './choices';
+import {photosInStage, signatureState} from './signedContent';
+
+/** The warranty in force: the job's own row if it has one, or else the defaults. */
+export function effectiveWarranty(own, profile, jobDate) {
+  return {
+    termMonths: own?.termMonths ?? profile.defaultTermMonths,
+    startDate: own?.startDate ?? jobDate,
+    coverage: own?.coverage ?? profile.defaultCoverage,
+    exclusions: own?.exclusions ?? profile.defaultExclusions,
+    followsDefaults: !own,
+    followsJobDate: !own?.startDate,
+  };
+}
+
+export function lacksWarrantyTerms({termMonths, coverage}) {
+  return termMonths > 0 && !coverage;
+}
+
+export function countByStage(photos) {
+  return Object.fromEntries(
+    STAGES.map(stage => [
+      stage,
+      photos.filter(photo => photo.stage === stage).length,
+    ]),
+  );
+}
+
+export function allPhotos({menus}) {
+  return menus.flatMap(menu => menu.photos);
+}
+
+export function hasAfterPhoto({menus}) {
+  return photosInStage(menus, 'after').length > 0;
+}
+
+/** @returns {'addMenu'|'shootBefore'|'shootAfter'|'handOver'|'signAgain'|'export'|'share'} */
+export function nextStep(jobFile) {
+  const signature = signatureState(jobFile);
+  if (signature === 'outdated') {
+    return 'signAgain';
+  }
+  if (jobFile.job.status === 'delivered') {
+    return 'share';
+  }
+  if (jobFile.menus.length === 0) {
+    return 'addMenu';
+  }
+  if (!hasAfterPhoto(jobFile)) {
+    return allPhotos(jobFile).length === 0 ? 'shootBefore' : 'shootAfter';
+  }
+  return signature === 'signed' ? 'export' : 'handOver';
+}

@@ -1,0 +1,18 @@
+export const FREE_JOB_LIMIT = 3;
+
+export const LIMITS = {
+  menusPerJob: 20,
+  photosPerJob: 300,
+  longText: 20000,
+  comment: 300,
+  contactLine: 200,
+  name: 100,
+  vin: 40,
+  plate: 20,
+  termMonths: 120,
+  backupJsonBytes: 100 * 1024 * 1024,
+};
+
+export function canCreateJob({isPro, jobCount}) {
+  return isPro || jobCount < FREE_JOB_LIMIT;
+}

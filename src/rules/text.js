@@ -1,0 +1,22 @@
+// NUL would end the text in SQLite, and the rest print as boxes or as nothing.
+// eslint-disable-next-line no-control-regex
+const UNPRINTABLE = /[\u0000-\u0008\u000e-\u001f\u007f\u200b\ufeff]/g;
+const LINE_ENDS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+
+export function countCharacters(text) {
+  return Array.from(text).length;
+}
+
+/** Never normalises: even NFC rewrites some kanji that people have in their names. */
+export function tidyText(text) {
+  return text.replace(UNPRINTABLE, '').replace(LINE_ENDS, '\n').trim();
+}
+
+export function tidyLine(text) {
+  return tidyText(text).replace(/ *[\n\t]+ */g, ' ');
+}
+
+/** Folds full-width characters and drops spaces, for reading numbers and dates. */
+export function foldTypedNumber(typed) {
+  return String(typed).normalize('NFKC').replace(/\s/g, '');
+}

@@ -1,0 +1,25 @@
+import backup from './backup.json';
+import common from './common.json';
+import exportTexts from './export.json';
+import jobs from './jobs.json';
+import menus from './menus.json';
+import photos from './photos.json';
+import report from './report.json';
+import settings from './settings.json';
+import upgrade from './upgrade.json';
+import validation from './validation.json';
+import warranty from './warranty.json';
+
+export default {
+  backup,
+  common,
+  export: exportTexts,
+  jobs,
+  menus,
+  photos,
+  report,
+  settings,
+  upgrade,
+  validation,
+  warranty,
+};
