@@ -1,9 +1,9 @@
 // Prints HTML with the desktop's Chromium: Blink, the engine that Android prints with.
 const fs = require('fs');
-const os = require('os');
 const path = require('path');
 const {pathToFileURL} = require('url');
 const {chromium} = require('playwright-core');
+const {inTemporaryFolder} = require('./temporaryFolder');
 
 const COMMANDS = [
   'chromium',
@@ -59,15 +59,12 @@ async function launchChromium({args = [], ...options} = {}) {
 }
 
 /** Only a page that is itself a file may load file:// images. */
-async function loadAsFile(page, html) {
-  const folder = await fs.promises.mkdtemp(path.join(os.tmpdir(), 'print-'));
-  try {
+function loadAsFile(page, html) {
+  return inTemporaryFolder(async folder => {
     const file = path.join(folder, 'report.html');
     await fs.promises.writeFile(file, html);
     await page.goto(pathToFileURL(file).href);
-  } finally {
-    await fs.promises.rm(folder, {recursive: true});
-  }
+  });
 }
 
 /**

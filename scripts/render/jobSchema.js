@@ -1,0 +1,57 @@
+// The format of a job file, made of the rules that the app's forms use.
+import {z} from 'zod/v3';
+import {STAGES} from '../../src/rules/choices';
+import {allPhotos} from '../../src/rules/jobFile';
+import {LIMITS} from '../../src/rules/limits';
+import {
+  companySchema,
+  jobSchema,
+  menuSchema,
+  photoCommentSchema,
+  preferencesSchema,
+  signerSchema,
+  warrantySchema,
+} from '../../src/rules/schemas';
+import {isBlankSignature} from '../../src/rules/signatureImage';
+
+const orElse = (schema, absent) =>
+  z.preprocess(value => (value === '' ? absent : (value ?? absent)), schema);
+
+const business = companySchema.extend({
+  language: preferencesSchema.shape.language,
+  paper: orElse(preferencesSchema.shape.paper, 'a4'),
+  logo: orElse(z.string().nullable(), null),
+});
+
+const photo = photoCommentSchema.extend({
+  stage: z.enum(STAGES),
+  file: z.string().min(1, 'validation.required'),
+});
+
+const menus = z
+  .array(menuSchema.extend({photos: orElse(z.array(photo), [])}))
+  .max(LIMITS.menusPerJob, `A job has at most ${LIMITS.menusPerJob} menus.`)
+  .refine(
+    list => allPhotos({menus: list}).length <= LIMITS.photosPerJob,
+    `A job has at most ${LIMITS.photosPerJob} photos.`,
+  );
+
+const coordinate = z.number().finite();
+const signature = signerSchema.extend({
+  signedAt: z.string().datetime({
+    offset: true,
+    local: true,
+    message: 'Give a date and time, such as 2024-01-31T06:30:00Z.',
+  }),
+  strokes: z
+    .array(z.array(z.tuple([coordinate, coordinate])).min(1))
+    .refine(strokes => !isBlankSignature(strokes), 'The signature is blank.'),
+});
+
+export const jobFileSchema = z.object({
+  business,
+  job: jobSchema,
+  menus: orElse(menus, []),
+  warranty: warrantySchema,
+  signature: signature.nullish(),
+});

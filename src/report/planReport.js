@@ -1,0 +1,81 @@
+/**
+ * @typedef {object} Plan
+ * @property {{number, items: import('./layout/shapes').Item[]}[]} sheets
+ * @property {{width, height}} size Of each sheet, in px.
+ * @property {{kind: 'photo'|'logo'|'signature', fileUri}[]} images Each file once.
+ * @property {{field, fullTextPage: ?number, menuId?}[]} cuts What was shortened.
+ *
+ * Templates and blocks are handed a `doc`: the job file, planReport's options, the
+ * document's `kind`, `title` and `language`, and the `width` and `height` to fill.
+ */
+import {certificateBorder, pageFooter, pageHeader} from './blocks/pageFrame';
+import {documentKind} from './documentKind';
+import {at, flatten} from './layout/shapes';
+import {MARGINS, SHEET_SIZES} from './style';
+import {detail} from './templates/detail';
+import {simple} from './templates/simple';
+import {warranty} from './templates/warranty';
+
+const TEMPLATES = {simple, detail, warranty};
+const FOOTER_GAP = 16;
+
+function imagesOn(sheets) {
+  const kinds = new Map(
+    sheets
+      .flatMap(sheet => sheet.items.filter(item => item.type === 'image'))
+      .map(image => [image.fileUri, image.kind]),
+  );
+  return Array.from(kinds, ([fileUri, kind]) => ({kind, fileUri}));
+}
+
+/**
+ * Lays a job out as pages. A photo whose file is gone has `missing: true`, and a
+ * null signature prints a blank line.
+ * @param {import('../rules/jobFile').JobFile} jobFile
+ * @param {{template, isPro, issueDate, t, business: {companyName, contactLine,
+ *   language, paper, logo: ?{fileUri, width, height}}}} options
+ * @returns {Plan}
+ */
+export function planReport(jobFile, options) {
+  const {template, business, isPro, t} = options;
+  const {paper, language} = business;
+  const size = SHEET_SIZES[paper];
+  const kind = documentKind(template, jobFile.warranty.termMonths);
+  const title = t(`report.titles.${kind}`);
+  const width = size.width - 2 * MARGINS.side;
+  const doc = {...jobFile, ...options, kind, title, language, width};
+
+  const header = pageHeader(doc);
+  const top = MARGINS.top + header.height;
+  const bottom = size.height - MARGINS.bottom;
+  const {pages, cuts = []} = TEMPLATES[template]({
+    ...doc,
+    height: bottom - top,
+  });
+
+  const sheets = pages.map((items, index) => {
+    const number = index + 1;
+    const footer = pageFooter(doc, number, pages.length);
+    const isCertificate = template === 'warranty' && number === 1;
+    return {
+      number,
+      items: flatten([
+        ...(isCertificate ? certificateBorder(size) : []),
+        at(MARGINS.side, MARGINS.top, header),
+        at(MARGINS.side, top, {items}),
+        at(MARGINS.side, bottom + FOOTER_GAP, footer),
+      ]),
+    };
+  });
+  return {
+    template,
+    paper,
+    language,
+    title,
+    size,
+    watermarked: !isPro,
+    sheets,
+    images: imagesOn(sheets),
+    cuts,
+  };
+}
