@@ -1,14 +1,54 @@
-const PURE = ['rules', 'report', 'scripts'];
+const PURE = ['rules', 'report', 'scripts', 'native'];
+const PURE_FOLDERS = PURE.map(name => `<rootDir>/__tests__/${name}/`);
+
+// Packages that ship as ES modules or untranspiled, by the start of their names.
+const ES_MODULES = ['linebreak', 'unicode-trie', 'p-', 'yocto-queue'];
+const PHONE_MODULES = [
+  ...ES_MODULES,
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+];
+const allBut = names => `/node_modules/(?!${names.join('|')})`;
+
+function phoneProject(platform) {
+  const {watchPlugins, ...preset} = require(
+    `jest-expo/${platform}/jest-preset`,
+  );
+  return {
+    ...preset,
+    displayName: platform,
+    roots: ['<rootDir>/src', '<rootDir>/__tests__'],
+    testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+    testPathIgnorePatterns: PURE_FOLDERS,
+    testEnvironment: '<rootDir>/jest.environment.js',
+    setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    transformIgnorePatterns: [
+      allBut(PHONE_MODULES),
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+  };
+}
 
 module.exports = {
+  testTimeout: 60_000,
   projects: [
     {
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: PURE.map(name => `<rootDir>/__tests__/${name}/**/*.test.js`),
-      transformIgnorePatterns: [
-        'node_modules/(?!(linebreak|unicode-trie|p-limit|yocto-queue)/)',
-      ],
+      testMatch: PURE_FOLDERS.map(folder => `${folder}**/*.test.js`),
+      transformIgnorePatterns: [allBut(ES_MODULES)],
     },
+    phoneProject('ios'),
+    phoneProject('android'),
   ],
 };

@@ -1,0 +1,87 @@
+// Puts the fakes under the libraries' real JavaScript, in every module registry.
+import * as expoCore from 'expo-modules-core';
+import {NativeModules} from 'react-native';
+import {createNitro} from './native/camera';
+import {createFileSystem} from './native/expoFileSystem';
+import {createHtmlToPdf} from './native/htmlToPdf';
+import {createImageManipulator} from './native/imageManipulator';
+import {createImagePicker} from './native/imagePicker';
+import {createRNFS} from './native/rnfs';
+import {createShare} from './native/share';
+import {createSQLite} from './native/sqlite';
+import * as system from './native/system';
+import {createZipArchive} from './native/zipArchive';
+
+const NATIVE_MODULES = {
+  HtmlToPdf: createHtmlToPdf,
+  ImagePicker: createImagePicker,
+  RNCAsyncStorage: system.createAsyncStorage,
+  RNCDatePicker: system.createDateDialog,
+  RNCMaterialDatePicker: system.createDateDialog,
+  RNCMaterialTimePicker: system.createDateDialog,
+  RNCNetInfo: system.createNetInfo,
+  RNCTimePicker: system.createDateDialog,
+  RNFSManager: createRNFS,
+  RNShare: createShare,
+  RNZipArchive: createZipArchive,
+};
+
+const EXPO_MODULES = {
+  ExpoCrypto: system.createCrypto,
+  ExpoCryptoAES: () => ({EncryptionKey: class {}, SealedData: class {}}),
+  ExpoImageManipulator: createImageManipulator,
+  ExpoLocalization: system.createLocalization,
+  ExpoSQLite: createSQLite,
+  FileSystem: createFileSystem,
+};
+
+// Loaded once: hooks break across two copies of React, and the phone must outlive the app.
+const KEPT_MODULES = [
+  'react',
+  'react/jsx-runtime',
+  'react/jsx-dev-runtime',
+  'react-test-renderer',
+  '@testing-library/react-native',
+  'expo',
+];
+
+function keep(name) {
+  let module;
+  jest.doMock(name, () => (module ??= jest.requireActual(name)));
+}
+
+export function installFakes() {
+  KEPT_MODULES.forEach(keep);
+  const phoneModule = jest.requireActual('./phone');
+  jest.doMock('./phone', () => phoneModule);
+
+  for (const [name, create] of Object.entries(NATIVE_MODULES)) {
+    Object.defineProperty(NativeModules, name, {get: create});
+  }
+  const core = {
+    ...expoCore,
+    __esModule: true,
+    requireNativeModule: name =>
+      EXPO_MODULES[name]?.() ?? expoCore.requireNativeModule(name),
+  };
+  jest.doMock('expo-modules-core', () => core);
+  jest.doMock('react-native-nitro-modules', createNitro);
+
+  jest.doMock('react-native/Libraries/AppState/AppState', () => ({
+    __esModule: true,
+    default: system.AppState,
+  }));
+  jest.doMock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default,
+  );
+  jest.doMock(
+    '../../node_modules/expo-sqlite/build/SQLiteDevToolsClient',
+    () => ({
+      registerDatabaseForDevToolsAsync() {},
+      unregisterDatabaseForDevToolsAsync() {},
+    }),
+  );
+  // What this file's imports loaded has seen none of the above.
+  jest.resetModules();
+}
