@@ -22,7 +22,8 @@ export const WATERMARK = {
   text: 'SAMPLE',
   size: 170,
   degrees: -45,
-  color: '#64748B',
+  // Grey at this opacity is lost on a photo.
+  color: '#E11D48',
   opacity: 0.25,
 };
 

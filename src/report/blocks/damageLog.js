@@ -7,8 +7,8 @@ import {frameAspect, photoFrame, shrinkable} from './photoFrame';
 import {labelled, sectionHead} from './section';
 import {note} from './table';
 
-const WIDEST_PHOTO = 440;
-const TEXT_GAP = 18;
+const LARGEST_PHOTO = 335;
+const LEAST_TEXT_WIDTH = 220;
 
 function entry(doc, {menu, photo}, index) {
   const title = doc.t('report.damage.entry', {number: index + 1});
@@ -21,27 +21,31 @@ function entry(doc, {menu, photo}, index) {
     labelled(doc, 'report.menu', menu.name),
   ].join('\n');
 
-  return photoSize => {
-    const photoWidth = Math.min(photoSize * 1.1, WIDEST_PHOTO);
-    const textLeft = photoWidth + TEXT_GAP;
-    const width = doc.width - textLeft;
+  const aspect = frameAspect(photo);
+  const draw = height => {
+    const photoWidth = height * aspect;
+    const photoLeft = doc.width - photoWidth;
+    const width = photoLeft - GAPS.section;
     const text = stack(
       [
-        {height: 1, items: [rule(0, width)]},
         paragraph(title, TEXT.captionTitle, width),
         photo.comment && paragraph(tidyLine(photo.comment), TEXT.body, width),
         paragraph(facts, TEXT.note, width),
       ],
       GAPS.block / 2,
     );
-    return shrinkable(photoWidth / Math.max(1, frameAspect(photo)), height => ({
-      height: Math.max(height, text.height),
+    return {
+      height: GAPS.block + Math.max(height, text.height),
       items: [
-        at(0, 0, photoFrame(doc, photo, photoWidth, height)),
-        at(textLeft, 0, text),
+        rule(0, doc.width),
+        at(0, GAPS.block, text),
+        at(photoLeft, GAPS.block, photoFrame(doc, photo, photoWidth, height)),
       ],
-    }));
+    };
   };
+  const tallestPhoto = (doc.width - LEAST_TEXT_WIDTH) / aspect;
+  return photoSize =>
+    shrinkable(Math.min(photoSize, LARGEST_PHOTO, tallestPhoto), draw);
 }
 
 /** @returns {(photoSize) => Section} */

@@ -2,7 +2,7 @@
 import {STAGES} from '../../rules/choices';
 import {photosInStage} from '../../rules/signedContent';
 import {tidyLine} from '../../rules/text';
-import {at, paragraph, stack, sum, tallest} from '../layout/shapes';
+import {at, paragraph, spacer, stack, sum, tallest} from '../layout/shapes';
 import {GAPS, TEXT} from '../style';
 import {
   USUAL_ASPECT,
@@ -18,6 +18,8 @@ export const PAIR_STAGES = ['before', 'after'];
 const CAPTION_GAP = 4;
 const EMPTY_PAIR_HEIGHT = 64;
 const LONG_COMMENT = 80;
+// How far below the wanted size one more photo may bring a row.
+const LEAST_SHARE = {beside: 0.55, leftOver: 0.62};
 
 function cellFor({t}, stage, photo, aspect = frameAspect(photo)) {
   const comment = tidyLine(photo?.comment ?? '');
@@ -38,26 +40,21 @@ function spanningHeight(cells, width) {
 }
 
 /** Each cell is its aspect times `unit` wide. */
-function photoRow(doc, cells, unit, photoHeight = unit) {
+function photoRow(doc, cells, unit, photoHeight) {
   let x = 0;
   const columns = cells.map(({photo, title, comment, aspect}) => {
     const width = aspect * unit;
-    const caption = stack([
+    const column = stack([
+      photoFrame(doc, photo, width, photoHeight),
+      spacer(CAPTION_GAP),
       paragraph(title, TEXT.captionTitle, width),
       comment && paragraph(comment, TEXT.caption, width),
     ]);
-    const column = {x, width, photo, caption};
+    const placed = {...at(x, 0, column), height: column.height};
     x += width + GAPS.photo;
-    return column;
+    return placed;
   });
-  const captionHeight = tallest(columns.map(column => column.caption));
-  return shrinkable(photoHeight, height => ({
-    height: height + CAPTION_GAP + captionHeight,
-    items: columns.flatMap(column => [
-      at(column.x, 0, photoFrame(doc, column.photo, column.width, height)),
-      at(column.x, height + CAPTION_GAP, column.caption),
-    ]),
-  }));
+  return {height: tallest(columns), items: columns};
 }
 
 /** @returns {(photoSize) => Block} Before on the left. Either may be absent. */
@@ -69,27 +66,46 @@ export function pairRow(doc, pair) {
   });
   const unit = spanningHeight(cells, doc.width);
   // Upright photos may be taller, so that they cover as much of the page.
-  const upright = cells.every(cell => cell.aspect < 1) ? USUAL_ASPECT : 1;
+  const isUpright = pair.every(photo => frameAspect(photo) < 1);
+  const stretch = isUpright ? USUAL_ASPECT : 1;
   return photoSize => {
-    const limit = shown ? photoSize * upright : EMPTY_PAIR_HEIGHT;
-    return photoRow(doc, cells, unit, Math.min(unit, limit));
+    const limit = shown ? photoSize * stretch : EMPTY_PAIR_HEIGHT;
+    return shrinkable(Math.min(unit, limit), height =>
+      photoRow(doc, cells, unit, height),
+    );
   };
 }
 
-function spanningRows(doc, cells, photoSize) {
+/** Fills each row until it spans the page at no more than `photoSize` high. */
+function splitIntoRows(cells, photoSize, width) {
+  const isTooSmall = (row, share) =>
+    spanningHeight(row, width) < photoSize * share;
   const rows = [];
-  let waiting = [];
-  let height = photoSize;
   for (const cell of cells) {
-    waiting.push(cell);
-    if (spanningHeight(waiting, doc.width) <= photoSize) {
-      height = spanningHeight(waiting, doc.width);
-      rows.push(photoRow(doc, waiting, height));
-      waiting = [];
+    const row = rows[rows.length - 1];
+    const hasRoom = row && spanningHeight(row, width) > photoSize;
+    if (hasRoom && !isTooSmall([...row, cell], LEAST_SHARE.beside)) {
+      row.push(cell);
+    } else {
+      rows.push([cell]);
     }
   }
-  // A last row that is not full matches the one above it.
-  return waiting.length > 0 ? [...rows, photoRow(doc, waiting, height)] : rows;
+  // A photo left over joins the row above, unless that would make them all small.
+  const joined = rows.slice(-2).flat();
+  const joins =
+    rows[rows.length - 1]?.length === 1 &&
+    !isTooSmall(joined, LEAST_SHARE.leftOver);
+  return joins ? [...rows.slice(0, -2), joined] : rows;
+}
+
+function spanningRows(doc, cells, photoSize) {
+  let height = photoSize;
+  return splitIntoRows(cells, photoSize, doc.width).map(row => {
+    // A row that is not full matches the one above it.
+    const spanning = spanningHeight(row, doc.width);
+    height = spanning <= photoSize ? spanning : height;
+    return shrinkable(height, unit => photoRow(doc, row, unit, unit));
+  });
 }
 
 /**

@@ -8,14 +8,11 @@
 import {GAPS} from '../style';
 import {at} from './shapes';
 
-// The tallest that a row of photos may be.
-const PHOTO_SIZES = [260, 295, 335, 380, 440, 520];
-
 /**
  * Fills pages of `pageHeight`, starting with an `opening` block if there is one.
- * @returns {{pages: object[][], firstPages: Map<string, number>}}
+ * @returns {{pages: object[][], firstPages: Map<string, number>, lastPageFill: number}}
  */
-function paginate(sections, pageHeight, opening) {
+export function paginate(sections, pageHeight, opening) {
   const pages = [opening ? [at(0, 0, opening)] : []];
   const firstPages = new Map();
   let y = opening?.height ?? 0;
@@ -58,27 +55,5 @@ function paginate(sections, pageHeight, opening) {
   }
 
   sections.forEach(placeSection);
-  return {pages, firstPages};
-}
-
-/**
- * Paginates with the largest photos that need no more pages than `leastSize` does.
- * @param {((photoSize: number) => Section)[]} sections
- */
-export function paginateWithPhotos(sections, leastSize, pageHeight, opening) {
-  const layOut = size =>
-    paginate(
-      sections.map(sectionAt => sectionAt(size)),
-      pageHeight,
-      opening,
-    );
-  let best = layOut(leastSize);
-  for (const size of PHOTO_SIZES.filter(each => each > leastSize)) {
-    const larger = layOut(size);
-    if (larger.pages.length > best.pages.length) {
-      break;
-    }
-    best = larger;
-  }
-  return best;
+  return {pages, firstPages, lastPageFill: y / pageHeight};
 }

@@ -7,7 +7,8 @@ import {termBand, wording} from '../blocks/warrantyTerms';
 import {at, paragraph, stack, sum} from '../layout/shapes';
 import {TEXT} from '../style';
 
-const SECTION_GAP = {least: 12, most: 40};
+const SECTION_GAP = {crowded: 10, usual: 20, most: 36};
+const CROWDED_MENUS = 4;
 const TERMS_GAP = 8;
 
 /** The height that the menus keep, however long the warranty's wording is. */
@@ -24,16 +25,21 @@ export function certificate(doc, pageWith) {
     return t(`report.cut.${kind}.${page ? 'seePage' : 'askIssuer'}`, {page});
   };
 
-  const title = stack([
-    titleLine(doc),
-    paragraph(t(`report.certify.${doc.kind}`), TEXT.body, width, 'center'),
-  ]);
+  const title = stack(
+    [
+      titleLine(doc),
+      paragraph(t(`report.certify.${doc.kind}`), TEXT.body, width, 'center'),
+    ],
+    4,
+  );
   const facts = jobTable(doc);
   const band = termBand(doc);
   const foot = signOff(doc);
   const heightOf = blocks => sum(blocks.map(block => block.height));
 
-  const gaps = 4 * SECTION_GAP.least + TERMS_GAP;
+  const leastGap =
+    menus.length > CROWDED_MENUS ? SECTION_GAP.crowded : SECTION_GAP.usual;
+  const gaps = 4 * leastGap + TERMS_GAP;
   const room = height - heightOf([title, facts, band, foot]) - gaps;
   const terms = wording(doc, room - leastMenusHeight(menus.length), field =>
     cutNotice('text', {field}),

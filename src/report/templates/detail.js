@@ -2,9 +2,9 @@ import {reportOpening} from '../blocks/jobFacts';
 import {gallery} from '../blocks/photoRows';
 import {menuTitle, sectionHead} from '../blocks/section';
 import {flowingRow} from '../blocks/table';
-import {paginateWithPhotos} from '../layout/paginate';
+import {fillPages} from '../layout/fillPages';
 
-const LEAST_PHOTO_SIZE = 225;
+const USUAL_PHOTO_SIZE = 225;
 
 function menuSection(doc, menu) {
   const head = sectionHead(doc, {title: menuTitle(doc, menu)});
@@ -18,10 +18,5 @@ function menuSection(doc, menu) {
 
 export function detail(doc) {
   const sections = doc.menus.map(menu => menuSection(doc, menu));
-  return paginateWithPhotos(
-    sections,
-    LEAST_PHOTO_SIZE,
-    doc.height,
-    reportOpening(doc),
-  );
+  return fillPages(sections, USUAL_PHOTO_SIZE, doc.height, reportOpening(doc));
 }

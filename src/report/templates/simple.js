@@ -2,10 +2,10 @@ import {photosInStage} from '../../rules/signedContent';
 import {reportOpening} from '../blocks/jobFacts';
 import {PAIR_STAGES, pairRow} from '../blocks/photoRows';
 import {menuTitle, sectionHead} from '../blocks/section';
-import {paginateWithPhotos} from '../layout/paginate';
+import {fillPages} from '../layout/fillPages';
 
 const MOST_PAIRS = 4;
-const LEAST_PHOTO_SIZE = 260;
+const USUAL_PHOTO_SIZE = 260;
 
 function menuSection(doc, menu) {
   const sides = PAIR_STAGES.map(stage => photosInStage([menu], stage));
@@ -27,10 +27,5 @@ function menuSection(doc, menu) {
 
 export function simple(doc) {
   const sections = doc.menus.map(menu => menuSection(doc, menu));
-  return paginateWithPhotos(
-    sections,
-    LEAST_PHOTO_SIZE,
-    doc.height,
-    reportOpening(doc),
-  );
+  return fillPages(sections, USUAL_PHOTO_SIZE, doc.height, reportOpening(doc));
 }

@@ -4,10 +4,10 @@ import {gallery} from '../blocks/photoRows';
 import {labelled, menuTitle, sectionHead} from '../blocks/section';
 import {flowingText} from '../blocks/table';
 import {wordingFields} from '../blocks/warrantyTerms';
-import {paginateWithPhotos} from '../layout/paginate';
+import {fillPages} from '../layout/fillPages';
 import {certificate} from './certificate';
 
-const LEAST_PHOTO_SIZE = 260;
+const USUAL_PHOTO_SIZE = 260;
 // Damage photos appear once, in the log.
 const GALLERY_STAGES = STAGES.filter(stage => stage !== 'existingDamage');
 
@@ -34,7 +34,7 @@ function proPages(doc) {
     damageLog(doc),
     ...doc.menus.map(menu => menuSection(doc, menu)),
   ];
-  return paginateWithPhotos(sections, LEAST_PHOTO_SIZE, doc.height);
+  return fillPages(sections, USUAL_PHOTO_SIZE, doc.height);
 }
 
 export function warranty(doc) {

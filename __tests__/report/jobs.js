@@ -1,0 +1,142 @@
+// Jobs for the report's tests. A photo's fileUri starts with the name of its shape.
+import {planReport} from '../../src/report/planReport';
+import {LANGUAGES, PAPERS, STAGES, TEMPLATES} from '../../src/rules/choices';
+import {LIMITS} from '../../src/rules/limits';
+import {i18n} from '../../src/shared/i18n/i18n';
+
+export const SHAPES = {
+  landscape: {width: 400, height: 300},
+  portrait: {width: 300, height: 400},
+  panorama: {width: 600, height: 100},
+};
+export const LOGO = {fileUri: 'logo', width: 300, height: 100};
+
+export const VARIANTS = TEMPLATES.flatMap(template =>
+  [false, true].flatMap(isPro =>
+    LANGUAGES.flatMap(language =>
+      PAPERS.map(paper => ({template, isPro, language, paper})),
+    ),
+  ),
+);
+
+export const times = (count, make) =>
+  Array.from({length: count}, (_, index) => make(index));
+
+/** `text` repeated to exactly `length` characters. */
+export const filled = (text, length) =>
+  Array.from(text.repeat(length)).slice(0, length).join('').trim();
+
+let photosMade = 0;
+
+export function photo(stage, {shape = 'landscape', ...values} = {}) {
+  return {
+    stage,
+    fileUri: `${shape}-${photosMade++}`,
+    comment: null,
+    takenAt: new Date(2024, 0, 31, 9, 5).toISOString(),
+    imported: false,
+    ...SHAPES[shape],
+    ...values,
+  };
+}
+
+export function menu(name, values = {}) {
+  return {
+    id: `id of ${name}`,
+    name,
+    productName: 'QuartzShield 9H',
+    workRecord: 'Hand wash, clay and a two-step polish.',
+    maintenanceNotes: '施工後24時間は水に濡らさないでください。',
+    photos: STAGES.map(stage => photo(stage, {comment: `On ${stage}`})),
+    ...values,
+  };
+}
+
+export function jobFile({job, warranty, ...values} = {}) {
+  return {
+    job: {
+      number: 'KD48-MP27',
+      customerName: '髙橋 花子',
+      model: 'トヨタ ハリアー',
+      year: 2020,
+      color: 'Pearl white',
+      plate: '品川 300 さ 12-34',
+      vin: 'MXUA80-0000000',
+      jobDate: '2024-01-31',
+      nextMaintenanceDate: '2024-07-31',
+      ...job,
+    },
+    menus: [menu('Body coating'), menu('ホイールコーティング')],
+    warranty: {
+      termMonths: 1,
+      startDate: '2024-01-31',
+      coverage: 'We recoat any panel that loses its gloss.',
+      exclusions: '・飛び石による傷\n・再塗装をした箇所',
+      ...warranty,
+    },
+    signature: {
+      signerName: 'Zoë O’Neill',
+      fileUri: 'signature',
+      signedAt: new Date(2024, 1, 1, 15).toISOString(),
+    },
+    ...values,
+  };
+}
+
+export function plan(file, options = {}) {
+  const {template = 'warranty', isPro = false, ...profile} = options;
+  const business = {
+    companyName: 'Gloss Mobile Detailing',
+    contactLine: 'hello@example.com',
+    logo: LOGO,
+    language: 'en',
+    paper: 'a4',
+    ...profile,
+  };
+  const t = i18n.getFixedT(business.language);
+  const issueDate = '2024-02-02';
+  return planReport(file, {template, business, isPro, issueDate, t});
+}
+
+/** A job and a business with every text made of `text`, and all at their limits. */
+export function atTheLimits(text) {
+  const name = filled(text, LIMITS.name);
+  const long = filled(text, LIMITS.longText);
+  const shapes = Object.keys(SHAPES);
+  const photos = () =>
+    times(LIMITS.photosPerJob / LIMITS.menusPerJob, index =>
+      photo(STAGES[index % STAGES.length], {
+        shape: shapes[index % shapes.length],
+        comment: index < STAGES.length ? filled(text, LIMITS.comment) : null,
+      }),
+    );
+  const file = jobFile({
+    job: {
+      customerName: name,
+      model: name,
+      color: name,
+      plate: filled(text, LIMITS.plate),
+      vin: filled(text, LIMITS.vin),
+    },
+    menus: times(LIMITS.menusPerJob, index =>
+      menu(name, {
+        id: `menu ${index}`,
+        productName: name,
+        workRecord: index === 0 ? long : null,
+        photos: photos(),
+      }),
+    ),
+    warranty: {coverage: long, exclusions: long},
+  });
+  file.signature.signerName = name;
+  const contactLine = filled(text, LIMITS.contactLine);
+  return {file, business: {companyName: name, contactLine}};
+}
+
+export const itemsOf = (sheets, type) =>
+  sheets.flatMap(sheet => sheet.items.filter(item => item.type === type));
+
+export const textOf = sheets =>
+  itemsOf(sheets, 'text')
+    .map(item => item.text)
+    .join('\n');
