@@ -1,0 +1,87 @@
+import {act, render, renderHook, waitFor} from '@testing-library/react-native';
+import {createRef} from 'react';
+import {CameraPreview, useCameraAccess} from '../../src/device/camera';
+import {resizeImage} from '../../src/device/images';
+import {IMAGE_SIZES} from '../../src/rules/imageSizes';
+import {phone} from '../fakes/phone';
+
+describe('useCameraAccess', () => {
+  async function visit(camera) {
+    phone.setCamera(camera);
+    const {result} = renderHook(useCameraAccess);
+    expect(result.current).toBe('checking');
+    await waitFor(() => expect(result.current).not.toBe('checking'));
+    return result;
+  }
+
+  test.each([
+    [{answer: 'allow'}, 'granted', 1],
+    [{answer: 'refuse'}, 'denied', 1],
+    [{permission: 'authorized'}, 'granted', 0],
+    [{permission: 'denied'}, 'denied', 0],
+    [{exists: false}, 'unavailable', 0],
+  ])('%j gives %s after %i prompts', async (camera, access, prompts) => {
+    expect((await visit(camera)).current).toBe(access);
+    expect(phone.camera.prompts).toBe(prompts);
+  });
+
+  test('a return to the app checks again without asking again', async () => {
+    const access = await visit({answer: 'refuse'});
+    await act(async () => phone.setAppState('active'));
+    expect([access.current, phone.camera.prompts]).toEqual(['denied', 1]);
+
+    phone.setCamera({permission: 'authorized'});
+    await act(async () => phone.setAppState('active'));
+    expect(access.current).toBe('granted');
+  });
+});
+
+describe('CameraPreview', () => {
+  async function show(camera) {
+    phone.setCamera({permission: 'authorized', ...camera});
+    const props = {ref: createRef(), onReady: jest.fn()};
+    const {rerender} = render(<CameraPreview {...props} active />);
+    await waitFor(() => expect(props.onReady).toHaveBeenCalled());
+    return {
+      capture: () => props.ref.current.capture(),
+      deactivate: () => rerender(<CameraPreview {...props} active={false} />),
+    };
+  }
+
+  test('30 quick shots all arrive, though the screen lost focus', async () => {
+    const {capture, deactivate} = await show();
+    let shots;
+    act(() => {
+      shots = Array.from({length: 30}, capture);
+    });
+    deactivate();
+    const paths = await act(() => Promise.all(shots));
+    expect(new Set(paths).size).toBe(30);
+    expect(paths.every(path => path.endsWith('.jpg'))).toBe(true);
+    expect(phone.camera.running).toBe(false);
+  });
+
+  test.each([
+    ['up', [48, 64]],
+    ['right', [64, 48]],
+  ])('a phone held %s takes a photo of %j', async (heldAs, size) => {
+    const {capture} = await show({heldAs});
+    const shot = await act(capture);
+    const {width, height} = await resizeImage(shot, IMAGE_SIZES.stored);
+    expect([width, height]).toEqual(size);
+  });
+
+  test('it stops in the background and starts again on return', async () => {
+    await show();
+    await act(async () => phone.setAppState('background'));
+    expect(phone.camera.running).toBe(false);
+    await act(async () => phone.setAppState('active'));
+    expect(phone.camera.running).toBe(true);
+  });
+
+  test('a session that cannot start is reported', async () => {
+    const onError = jest.fn();
+    render(<CameraPreview active onError={onError} />);
+    await waitFor(() => expect(onError).toHaveBeenCalled());
+  });
+});
