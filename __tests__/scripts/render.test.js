@@ -111,3 +111,12 @@ test('the document number follows the job, not its menus or a byte order mark', 
   const otherCar = {job: {...JOB.job, plate: '56-78'}};
   expect(await numberOf(jobPath(otherCar))).not.toBe(number);
 });
+
+test.each([
+  ['2024-01-31 15:30:00+09:00', new Date('2024-01-31T06:30:00Z')],
+  ['2024-01-31', new Date(2024, 0, 31)],
+])('reads %s as the time of signing', async (signedAt, moment) => {
+  const signature = {...JOB.signature, signedAt};
+  const {jobFile} = await loadJob(jobPath({signature}));
+  expect(jobFile.signature.signedAt).toBe(moment.toISOString());
+});

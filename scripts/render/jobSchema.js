@@ -1,4 +1,6 @@
 // The format of a job file, made of the rules that the app's forms use.
+import {isValid} from 'date-fns/isValid';
+import {parseISO} from 'date-fns/parseISO';
 import {z} from 'zod/v3';
 import {STAGES} from '../../src/rules/choices';
 import {allPhotos} from '../../src/rules/jobFile';
@@ -38,11 +40,13 @@ const menus = z
 
 const coordinate = z.number().finite();
 const signature = signerSchema.extend({
-  signedAt: z.string().datetime({
-    offset: true,
-    local: true,
-    message: 'Give a date and time, such as 2024-01-31T06:30:00Z.',
-  }),
+  signedAt: z
+    .string()
+    .refine(
+      text => /^\d{4}-\d\d-\d\d/.test(text) && isValid(parseISO(text)),
+      'Give an ISO 8601 date or time, such as 2024-01-31T06:30:00Z.',
+    )
+    .transform(text => parseISO(text).toISOString()),
   strokes: z
     .array(z.array(z.tuple([coordinate, coordinate])).min(1))
     .refine(strokes => !isBlankSignature(strokes), 'The signature is blank.'),

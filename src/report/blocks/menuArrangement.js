@@ -44,7 +44,7 @@ function gridOf(doc, columns, beside) {
     captionStyle: boldStyle(detail, COLORS.accent),
     styles: {
       menuName: boldStyle(name, COLORS.ink, 1.35),
-      productName: textStyle(detail, COLORS.quiet, 1.35),
+      productName: textStyle(detail, COLORS.ink, 1.35),
     },
   };
 }
