@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">VehicleCoatingReport</string>
+    <string name="app_name">Coating Report</string>
 </resources>

@@ -1,0 +1,23 @@
+import {forbiddenSources} from '../../scripts/bundle/forbiddenSources';
+
+test.each([
+  ['/src/device/files.web.js', 'browser code'],
+  ['/node_modules/react-native-web/dist/index.js', 'browser code'],
+  ['/app/node_modules/react-dom/client.js', 'browser code'],
+  ['node_modules/idb/build/index.js', 'browser code'],
+  ['C:\\app\\node_modules\\fflate\\esm\\browser.js', 'browser code'],
+  ['/src/services/sample/pictures.js', 'sample data'],
+  ['/src/device/purchaseStandIn.js', 'the purchase stand-in'],
+])('%s is refused as %s', (source, kind) => {
+  expect(forbiddenSources([source])).toEqual([expect.stringContaining(kind)]);
+});
+
+test('the phone’s own code passes', () => {
+  expect(
+    forbiddenSources([
+      '/src/device/billing.js',
+      '/node_modules/react-native-worklets/src/index.ts',
+      '/node_modules/react-native/src/private/webapis/dom/nodes/ReadOnlyNode.js',
+    ]),
+  ).toEqual([]);
+});
