@@ -5,3 +5,9 @@ export const IMAGE_SIZES = {
   thumbnail: {longEdge: 360, quality: 0.7, format: 'jpeg'},
   logo: {longEdge: 600, quality: 1, format: 'png'},
 };
+
+export function fitLongEdge({width, height}, longEdge) {
+  const scale = Math.min(1, longEdge / Math.max(width, height));
+  const scaled = side => Math.max(1, Math.round(side * scale));
+  return {width: scaled(width), height: scaled(height)};
+}

@@ -16,6 +16,17 @@
 import {STAGES} from './choices';
 import {photosInStage, signatureState} from './signedContent';
 
+/** What a repeat visit takes over from an earlier job. */
+export const VEHICLE_FIELDS = [
+  'plate',
+  'model',
+  'year',
+  'color',
+  'vin',
+  'customerName',
+];
+export const JOB_FIELDS = [...VEHICLE_FIELDS, 'jobDate', 'nextMaintenanceDate'];
+
 /** The warranty in force: the job's own row if it has one, or else the defaults. */
 export function effectiveWarranty(own, profile, jobDate) {
   return {
@@ -49,20 +60,32 @@ export function hasAfterPhoto({menus}) {
   return photosInStage(menus, 'after').length > 0;
 }
 
-/** @returns {'addMenu'|'shootBefore'|'shootAfter'|'handOver'|'signAgain'|'export'|'share'} */
+export function canHaveStatus(jobFile, status) {
+  return status !== 'completed' || hasAfterPhoto(jobFile);
+}
+
+/** Every menu gets its Before photos before the work on any begins. */
+function nextShot(menus) {
+  const untouched = menus.find(menu => menu.photos.length === 0);
+  return untouched
+    ? {step: 'shootBefore', menuId: untouched.id}
+    : {step: 'shootAfter', menuId: menus[0].id};
+}
+
+/** @returns {{step: string, menuId?: string}} what the technician most likely does next */
 export function nextStep(jobFile) {
   const signature = signatureState(jobFile);
   if (signature === 'outdated') {
-    return 'signAgain';
+    return {step: 'signAgain'};
   }
   if (jobFile.job.status === 'delivered') {
-    return 'share';
+    return {step: 'share'};
   }
   if (jobFile.menus.length === 0) {
-    return 'addMenu';
+    return {step: 'addMenu'};
   }
   if (!hasAfterPhoto(jobFile)) {
-    return allPhotos(jobFile).length === 0 ? 'shootBefore' : 'shootAfter';
+    return nextShot(jobFile.menus);
   }
-  return signature === 'signed' ? 'export' : 'handOver';
+  return {step: signature === 'signed' ? 'export' : 'handOver'};
 }

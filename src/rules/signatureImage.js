@@ -49,3 +49,8 @@ export function signatureSvg(strokes) {
     `stroke-width="${pen}" stroke-linecap="round" stroke-linejoin="round"/></svg>`
   );
 }
+
+/** False for a damaged file, or one from a backup that holds more than a single path. */
+export function isSignatureSvg(text) {
+  return /^<svg [^<>]*><path [^<>]*\/><\/svg>$/.test(text);
+}

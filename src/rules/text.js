@@ -1,6 +1,7 @@
 // NUL would end the text in SQLite, and the rest print as boxes or as nothing.
 // eslint-disable-next-line no-control-regex
-const UNPRINTABLE = /[\u0000-\u0008\u000e-\u001f\u007f\u200b\ufeff]/g;
+const UNPRINTABLE =
+  /[\u0000-\u0008\u000e-\u001f\u007f\u200b\ufeff\ud800-\udfff]/gu;
 const LINE_ENDS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 
 export function countCharacters(text) {
@@ -19,4 +20,15 @@ export function tidyLine(text) {
 /** Folds full-width characters and drops spaces, for reading numbers and dates. */
 export function foldTypedNumber(typed) {
   return String(typed).normalize('NFKC').replace(/\s/g, '');
+}
+
+/** Nobody signs with the 様 that the shop put after their name. */
+export function withoutHonorific(name) {
+  return name.replace(/\s*(様|さま|御中)$/, '');
+}
+
+export function formatBytes(bytes) {
+  return bytes < 1e6
+    ? `${Math.ceil(bytes / 1e3)} KB`
+    : `${(bytes / 1e6).toFixed(1)} MB`;
 }
