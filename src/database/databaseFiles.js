@@ -1,0 +1,12 @@
+import {documentPath, makeFolder, movePath} from '../device/files';
+
+const databaseFolder = () => documentPath('SQLite');
+
+export function prepareDatabaseFolder() {
+  return makeFolder(databaseFolder(), {keepOffCloud: true});
+}
+
+/** Takes the closed database away whole, journal and all. */
+export function moveDatabaseTo(folder) {
+  return movePath(databaseFolder(), folder);
+}
