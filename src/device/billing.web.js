@@ -1,0 +1,1 @@
+export {purchaseStandIn as billing} from './purchaseStandIn';

@@ -1,0 +1,70 @@
+// A plan becomes a PDF that has been checked.
+import {fileSize, readSlice} from '../../device/files';
+import {readPrintFonts} from '../../device/fonts';
+import {printHtml, printImageUrl} from '../../device/printer';
+import {renderHtml} from '../../report/renderHtml';
+import {AppError} from '../../rules/AppError';
+import {discardTemporary} from '../commit';
+import {dataPath} from '../dataFolder';
+import {imageCopy} from '../imageCopies';
+
+const MIME_TYPES = {
+  photo: 'image/jpeg',
+  logo: 'image/png',
+  signature: 'image/svg+xml',
+};
+const TRAILER_BYTES = 32;
+// Enough to keep the native side busy, and few enough that Cancel stops soon.
+const IMAGES_AT_ONCE = 8;
+
+async function imageUrl({kind, fileUri}) {
+  const path =
+    kind === 'photo' ? await imageCopy('print', fileUri) : dataPath(fileUri);
+  return [fileUri, await printImageUrl(path, MIME_TYPES[kind])];
+}
+
+/** `onProgress(done, total)` may throw to stop the work. */
+export async function planToHtml(plan, onProgress) {
+  const entries = [];
+  const total = plan.images.length;
+  while (entries.length < total) {
+    onProgress(entries.length, total);
+    const next = plan.images.slice(
+      entries.length,
+      entries.length + IMAGES_AT_ONCE,
+    );
+    entries.push(...(await Promise.all(next.map(imageUrl))));
+  }
+  const fonts = await readPrintFonts();
+  return renderHtml(plan, {imageUrls: new Map(entries), fonts});
+}
+
+// A write that fails still resolves on iOS, so both ends of the file are checked.
+async function isWholePdf(path, size) {
+  return (
+    size > TRAILER_BYTES &&
+    (await readSlice(path, 0, 5)) === '%PDF-' &&
+    (await readSlice(path, size - TRAILER_BYTES, TRAILER_BYTES)).includes(
+      '%%EOF',
+    )
+  );
+}
+
+/** @returns {Promise<{path: string, pageCount: number, byteCount: number}>} a temporary file */
+export async function printVerified(html, plan) {
+  const {path, pageCount} = await printHtml(html, {paper: plan.paper});
+  try {
+    const byteCount = await fileSize(path);
+    if (!(await isWholePdf(path, byteCount))) {
+      throw new AppError('export.errors.print');
+    }
+    if (pageCount !== plan.sheets.length) {
+      const counts = {printed: pageCount, planned: plan.sheets.length};
+      throw new AppError('export.errors.pageCount', counts);
+    }
+    return {path, pageCount, byteCount};
+  } catch (error) {
+    await discardTemporary(path);
+    throw error;
+  }
+}

@@ -1,0 +1,62 @@
+// Gathers what a PDF is made from, and plans it. The preview and the print share both.
+import {exists} from '../../device/files';
+import {readFlag, writeFlag} from '../../device/flags';
+import {planReport} from '../../report/planReport';
+import {TEMPLATES} from '../../rules/choices';
+import {today} from '../../rules/dates';
+import {signatureNotice} from '../../rules/exportNotices';
+import {allPhotos} from '../../rules/jobFile';
+import {i18n} from '../../shared/i18n/i18n';
+import {loadBusiness} from '../business';
+import {dataPath} from '../dataFolder';
+import {loadJobFile} from '../jobs';
+import {photosSettled} from '../newPhotos';
+import {readSignatureImage} from '../signatures';
+
+export async function lastTemplate() {
+  const template = await readFlag('template').catch(() => null);
+  return TEMPLATES.includes(template) ? template : 'warranty';
+}
+
+export function rememberTemplate(template) {
+  return writeFlag('template', template).catch(() => {});
+}
+
+const isLost = async fileUri => !(await exists(dataPath(fileUri)));
+
+/** @returns {Promise<?{jobFile, business, isPro, isLogoLost, signatureXml}>} null once the job is deleted */
+export async function loadExportSource(jobId) {
+  await photosSettled();
+  const jobFile = await loadJobFile(jobId);
+  if (!jobFile) {
+    return null;
+  }
+  const {profile, isPro} = await loadBusiness();
+  const {logoUri: fileUri, logoWidth: width, logoHeight: height} = profile;
+  const hasLogo = isPro && fileUri !== null;
+  const [isLogoLost, signatureXml] = await Promise.all([
+    hasLogo && isLost(fileUri),
+    jobFile.signature && readSignatureImage(jobFile.signature),
+    ...allPhotos(jobFile).map(async photo => {
+      photo.missing = await isLost(photo.fileUri);
+    }),
+  ]);
+  const logo = hasLogo && !isLogoLost ? {fileUri, width, height} : null;
+  const business = {...profile, logo};
+  return {jobFile, business, isPro, isLogoLost, signatureXml};
+}
+
+export function planExport(source, template) {
+  const {jobFile, business, isPro} = source;
+  const signature = signatureNotice(source) ? null : jobFile.signature;
+  return planReport(
+    {...jobFile, signature},
+    {
+      template,
+      business,
+      isPro,
+      issueDate: today(),
+      t: i18n.getFixedT(business.language),
+    },
+  );
+}

@@ -1,0 +1,2 @@
+/** The sample is offered in the browser only; see sampleJob.web.js. */
+export const loadSampleJob = null;

@@ -1,0 +1,1 @@
+export {loadSampleJob} from './sample/loadSampleJob';
