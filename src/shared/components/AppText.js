@@ -1,0 +1,34 @@
+import {StyleSheet, Text} from 'react-native';
+import {useColors} from '../context/ThemeContext';
+
+/** `color` is a theme colour's name; `tone` takes the text colour of that tone. */
+export default function AppText({
+  kind = 'body',
+  color = 'text',
+  tone,
+  centered,
+  style,
+  ...props
+}) {
+  const colors = useColors();
+  const ink = {color: tone ? colors.tones[tone].text : colors[color]};
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[s.base, s[kind], ink, centered && s.centered, style]}
+      {...props}
+    />
+  );
+}
+
+const s = StyleSheet.create({
+  base: {flexShrink: 1},
+  display: {fontSize: 28, lineHeight: 36, fontWeight: '800'},
+  title: {fontSize: 18, lineHeight: 25, fontWeight: '800'},
+  strong: {fontSize: 16, lineHeight: 22, fontWeight: '700'},
+  body: {fontSize: 15, lineHeight: 22},
+  label: {fontSize: 14, lineHeight: 20, fontWeight: '700'},
+  small: {fontSize: 14, lineHeight: 20},
+  tag: {fontSize: 12, lineHeight: 16, fontWeight: '700'},
+  centered: {textAlign: 'center'},
+});

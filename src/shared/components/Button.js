@@ -1,0 +1,54 @@
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {RADIUS} from '../constants/layout';
+import {useColors} from '../context/ThemeContext';
+import AppText from './AppText';
+import Tappable from './Tappable';
+
+/** `kind` is 'primary', 'link', or a tone such as 'accent', 'neutral' or 'danger'. */
+export default function Button({
+  label,
+  kind = 'primary',
+  icon: Icon,
+  busy = false,
+  disabled,
+  style,
+  ...props
+}) {
+  const colors = useColors();
+  const {fill, text} = {
+    ...colors.tones,
+    primary: {fill: colors.action, text: colors.onAction},
+    link: {text: colors.tones.accent.text},
+  }[kind];
+  return (
+    <Tappable
+      aria-busy={busy}
+      disabled={disabled || busy}
+      style={[s.button, s[kind], {backgroundColor: fill}, style]}
+      {...props}>
+      {busy && <ActivityIndicator aria-hidden color={text} />}
+      {Icon && !busy && <Icon size={20} color={text} style={s.icon} />}
+      <AppText
+        kind={kind === 'link' ? 'label' : 'strong'}
+        centered
+        style={{color: text}}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const s = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: RADIUS.card,
+  },
+  primary: {minHeight: 54},
+  link: {paddingHorizontal: 4},
+  icon: {flexShrink: 0},
+});

@@ -1,0 +1,39 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import {Image, StyleSheet, View} from 'react-native';
+import {RADIUS} from '../constants/layout';
+import {useColors} from '../context/ThemeContext';
+
+/** `uri` is undefined while it loads, and null if there is none: then `icon` shows. */
+export default function Picture({
+  uri,
+  label,
+  fit = 'cover',
+  icon: Icon = ImageOff,
+  style,
+}) {
+  const {fill, text} = useColors().tones.neutral;
+  const described = label
+    ? {accessible: true, role: 'img', 'aria-label': label}
+    : {'aria-hidden': true};
+  return (
+    <View style={[s.frame, {backgroundColor: fill}, style]} {...described}>
+      {uri === null && <Icon size={26} color={text} />}
+      {uri && (
+        <Image
+          source={{uri}}
+          resizeMode={fit}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const s = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.tile,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,86 @@
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {RADIUS} from '../constants/layout';
+import {useColors} from '../context/ThemeContext';
+import AppText from './AppText';
+import Tappable from './Tappable';
+
+/**
+ * One choice among a few, all in view.
+ * @param {{options: {value, label, count?}[]}} props With counts, they are tabs.
+ */
+export default function Segments({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+  plain,
+}) {
+  const colors = useColors();
+  const {fontScale} = useWindowDimensions();
+  const areTabs = options[0].count !== undefined;
+  const flexBasis = (areTabs ? 52 : 80) * fontScale;
+  return (
+    <View
+      role={areTabs ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[
+        s.track,
+        !plain && [
+          s.framed,
+          {backgroundColor: colors.card, borderColor: colors.hairline},
+        ],
+      ]}>
+      {options.map(option => {
+        const isChosen = option.value === value;
+        const resting = option.count === 0 ? 'quiet' : 'text';
+        const color = isChosen ? 'onAction' : resting;
+        const state = areTabs
+          ? {
+              role: 'tab',
+              'aria-selected': isChosen,
+              'aria-label': `${option.label} ${option.count}`,
+            }
+          : {role: 'radio', 'aria-checked': isChosen};
+        return (
+          <Tappable
+            key={option.value}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+            style={[
+              s.segment,
+              areTabs && s.tab,
+              {flexBasis},
+              isChosen && {backgroundColor: colors.action},
+            ]}
+            {...state}>
+            {areTabs && (
+              <AppText kind="title" color={color}>
+                {option.count}
+              </AppText>
+            )}
+            <AppText kind={areTabs ? 'tag' : 'label'} color={color} centered>
+              {option.label}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const s = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+  framed: {padding: 3, borderRadius: RADIUS.input, borderWidth: 1},
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 5,
+    borderRadius: 10,
+  },
+  tab: {justifyContent: 'flex-start'},
+});

@@ -1,0 +1,53 @@
+import {useRef} from 'react';
+import {Pressable, StyleSheet} from 'react-native';
+import {TARGET} from '../constants/layout';
+import {showError} from './Toast';
+
+/**
+ * The base of every control. While an async `onPress` runs it ignores further
+ * taps, and its failure is shown as a toast.
+ */
+export default function Tappable({
+  onPress,
+  role = 'button',
+  disabled,
+  style,
+  ...props
+}) {
+  const isRunning = useRef(false);
+
+  async function press() {
+    if (isRunning.current) {
+      return;
+    }
+    isRunning.current = true;
+    try {
+      await onPress();
+    } catch (error) {
+      showError(error);
+    } finally {
+      isRunning.current = false;
+    }
+  }
+
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      onPress={press}
+      style={({pressed}) => [
+        s.target,
+        style,
+        pressed && s.pressed,
+        disabled && s.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const s = StyleSheet.create({
+  target: {minHeight: TARGET, minWidth: TARGET},
+  pressed: {opacity: 0.6},
+  disabled: {opacity: 0.45},
+});

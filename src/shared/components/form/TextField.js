@@ -1,0 +1,83 @@
+import {useFormikContext} from 'formik';
+import {useState} from 'react';
+import {Keyboard, StyleSheet, TextInput} from 'react-native';
+import {countCharacters} from '../../../rules/text';
+import {useColors} from '../../context/ThemeContext';
+import Field, {useFormField, useInputBox} from './Field';
+
+const COUNTED_FROM = 0.7;
+
+/**
+ * `max` only shows a counter: a hard limit, or tidying as the user types, breaks
+ * kana-to-kanji conversion. `children` stand below the input.
+ */
+export default function TextField({
+  name,
+  label,
+  required,
+  hint,
+  max,
+  alwaysCounted,
+  multiline,
+  children,
+  ...inputProps
+}) {
+  const colors = useColors();
+  const {fields, revealRef} = useFormikContext();
+  const field = useFormField(name);
+  const [isFocused, setIsFocused] = useState(false);
+  const box = useInputBox({error: field.error, isFocused});
+  const length = countCharacters(field.value);
+  const isCounted = alwaysCounted || length >= max * COUNTED_FROM;
+
+  function focusNext() {
+    const later = [...fields.values()].slice(
+      [...fields.keys()].indexOf(name) + 1,
+    );
+    const next = later.find(each => each.input.current);
+    return next ? next.input.current.focus() : Keyboard.dismiss();
+  }
+
+  const returnKey = !multiline && {
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    blurOnSubmit: false,
+    onSubmitEditing: focusNext,
+  };
+  return (
+    <Field
+      ref={field.view}
+      {...{label, required, hint}}
+      note={isCounted ? `${length} / ${max}` : undefined}
+      error={field.error}
+      extras={children}>
+      <TextInput
+        ref={field.input}
+        aria-label={label}
+        aria-invalid={Boolean(field.error)}
+        value={field.value}
+        multiline={multiline}
+        maxFontSizeMultiplier={2}
+        autoComplete="off"
+        placeholderTextColor={colors.quiet}
+        onChangeText={text => field.setValue(text)}
+        onFocus={() => {
+          setIsFocused(true);
+          revealRef.current(field, {onlyIfHidden: true});
+        }}
+        onBlur={() => {
+          setIsFocused(false);
+          field.setTouched(true, false);
+        }}
+        style={[box, s.input, multiline && s.lines, {color: colors.text}]}
+        {...returnKey}
+        {...inputProps}
+      />
+    </Field>
+  );
+}
+
+const s = StyleSheet.create({
+  input: {fontSize: 16, paddingHorizontal: 14, paddingVertical: 12},
+  lines: {minHeight: 112, maxHeight: 200, textAlignVertical: 'top'},
+});

@@ -1,0 +1,41 @@
+// Whether the records are open, and what every screen may need from them.
+import {create} from 'zustand';
+import {shallow} from 'zustand/shallow';
+import {loadBusiness, mirrorLanguage} from '../services/business';
+import {onRecordsChanged} from '../services/changes';
+import {firstLanguage, launch, onDamage} from '../services/startup';
+import {i18n} from '../shared/i18n/i18n';
+
+/** `records` is 'opening', 'ready', or the problem that `openRecords` found. */
+export const useBusinessStore = create(() => ({
+  records: 'opening',
+  profile: null,
+  isPro: false,
+  jobCount: 0,
+}));
+
+const {getState, setState} = useBusinessStore;
+
+async function refresh() {
+  const {profile, ...counts} = await loadBusiness();
+  const known = getState().profile;
+  if (profile.language !== known?.language) {
+    await i18n.changeLanguage(profile.language);
+    mirrorLanguage(profile.language);
+  }
+  setState({...counts, profile: shallow(profile, known) ? known : profile});
+}
+
+export async function startApp() {
+  const [records, language] = await Promise.all([launch(), firstLanguage()]);
+  try {
+    await (records === 'ready' ? refresh() : i18n.changeLanguage(language));
+    setState({records});
+  } catch {
+    setState({records: 'unavailable'});
+  }
+}
+
+// A refresh that fails leaves the last values, and the next change tries again.
+onRecordsChanged(() => refresh().catch(() => {}));
+onDamage(() => setState({records: 'damaged'}));
