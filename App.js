@@ -1,3 +1,27 @@
+import {I18nextProvider} from 'react-i18next';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import Launcher from './src/navigation/Launcher';
+import {ConfirmHost} from './src/shared/components/Confirm';
+import ErrorBoundary from './src/shared/components/ErrorBoundary';
+import {ToastHost} from './src/shared/components/Toast';
+import {ThemeProvider} from './src/shared/context/ThemeContext';
+import {i18n} from './src/shared/i18n/i18n';
+
 export default function App() {
-  return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <I18nextProvider i18n={i18n}>
+          <ThemeProvider>
+            <ErrorBoundary>
+              <Launcher />
+            </ErrorBoundary>
+            <ConfirmHost />
+            <ToastHost />
+          </ThemeProvider>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
 }

@@ -1,0 +1,36 @@
+import FileCheck from 'lucide-react-native/icons/file-check';
+import Images from 'lucide-react-native/icons/images';
+import Printer from 'lucide-react-native/icons/printer';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Button from '../../../shared/components/Button';
+import StepTrack from '../../../shared/components/StepTrack';
+
+const ICONS = {photos: Images, print: Printer, save: FileCheck};
+// Cancel appears where Generate was, and must not catch the second half of a double tap.
+const DOUBLE_TAP_MS = 500;
+
+export default function GenerateProgress({step, done, total, onCancel}) {
+  const {t} = useTranslation();
+  const [isSettled, setIsSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSettled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const steps = Object.entries(ICONS).map(([value, icon]) => {
+    const counts = value === step && total ? ` ${done} / ${total}` : '';
+    return {value, icon, label: t(`export.steps.${value}`) + counts};
+  });
+  return (
+    <>
+      <StepTrack label={t('export.steps.label')} steps={steps} current={step} />
+      <Button
+        kind="neutral"
+        label={t('common.cancel')}
+        disabled={!isSettled || step === 'save'}
+        onPress={onCancel}
+      />
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import {useNavigation} from '@react-navigation/native';
+import Signature from 'lucide-react-native/icons/signature';
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {signatureNotice} from '../../rules/exportNotices';
+import {shareExport} from '../../services/export/earlierExports';
+import {generatePdf} from '../../services/export/generate';
+import {confirm} from '../../shared/components/Confirm';
+import {showError} from '../../shared/components/Toast';
+import {describeNotice} from './describeNotice';
+
+/** From the tap on Generate to the share sheet, with the questions on the way. */
+export function useGenerate(source) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const jobId = source.jobFile.job.id;
+  const run = useRef(null);
+  const [{progress, error}, setState] = useState({});
+  const [companyQuestion, setCompanyQuestion] = useState(null);
+
+  /** Resolves to false if the question was dismissed, and true if answered or skipped. */
+  function askCompany({canSkip = false} = {}) {
+    return new Promise(resolve =>
+      setCompanyQuestion({canSkip, onClose: resolve}),
+    ).finally(() => setCompanyQuestion(null));
+  }
+
+  async function acceptsSignatureLine(template) {
+    const notice = template === 'warranty' && signatureNotice(source);
+    if (!notice) {
+      return true;
+    }
+    const {title, detail} = describeNotice(notice, t);
+    const answer = await confirm({
+      icon: Signature,
+      title,
+      message: detail,
+      yes: t('export.blankLine.print'),
+      no: t(
+        notice.kind === 'signatureAbsent'
+          ? 'export.blankLine.sign'
+          : 'export.blankLine.signAgain',
+      ),
+    });
+    if (answer === false) {
+      navigation.navigate('Signature', {jobId});
+    }
+    return answer;
+  }
+
+  async function start(template) {
+    if (run.current) {
+      return;
+    }
+    run.current = new AbortController();
+    const {signal} = run.current;
+    const show = state => signal.aborted || setState(state);
+    try {
+      const hasCompany =
+        source.business.companyName || (await askCompany({canSkip: true}));
+      if (hasCompany && (await acceptsSignatureLine(template))) {
+        const onStep = step => show({progress: step});
+        const record = await generatePdf(jobId, template, {signal, onStep});
+        show({});
+        if (!signal.aborted) {
+          // The share sheet may never report back, so nothing waits for it.
+          shareExport(record).catch(showError);
+        }
+      }
+    } catch (failure) {
+      show({error: failure});
+    } finally {
+      if (!signal.aborted) {
+        run.current = null;
+      }
+    }
+  }
+
+  function cancel() {
+    run.current?.abort();
+    run.current = null;
+    setState({});
+  }
+
+  // A share sheet must not open later, over another screen or another customer's job.
+  useEffect(() => {
+    const stopListening = navigation.addListener('blur', cancel);
+    return () => {
+      stopListening();
+      run.current?.abort();
+    };
+  }, [navigation]);
+
+  return {start, cancel, askCompany, progress, error, companyQuestion};
+}

@@ -1,0 +1,110 @@
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Trash from 'lucide-react-native/icons/trash';
+import {useTranslation} from 'react-i18next';
+import {isWarrantyRunning, warrantyEnd} from '../../rules/dates';
+import {allPhotos} from '../../rules/jobFile';
+import {loadExports} from '../../services/export/earlierExports';
+import {jobsForPlate} from '../../services/history';
+import {deleteJob, loadJobFile} from '../../services/jobs';
+import Button from '../../shared/components/Button';
+import {confirmDelete} from '../../shared/components/Confirm';
+import PendingScreen from '../../shared/components/PendingScreen';
+import Screen from '../../shared/components/Screen';
+import {useLoaded} from '../../store/useLoaded';
+import HandOverRows from './components/HandOverRows';
+import MenuList from './components/MenuList';
+import NextStepButton from './components/NextStepButton';
+import PlateHistory from './components/PlateHistory';
+import StatusControl from './components/StatusControl';
+import VehicleCard from './components/VehicleCard';
+import {useNewJob} from './useNewJob';
+
+async function loadDetail(jobId) {
+  const [jobFile, exports] = await Promise.all([
+    loadJobFile(jobId),
+    loadExports(jobId),
+  ]);
+  return (
+    jobFile && {
+      jobFile,
+      exports,
+      otherJobs: await jobsForPlate(jobFile.job.plate, jobId),
+    }
+  );
+}
+
+function deletionWarning({jobFile, exports}, t) {
+  const {job, menus, signature, warranty} = jobFile;
+  const counts = {
+    menus: menus.length,
+    photos: allPhotos(jobFile).length,
+    signature: signature ? 1 : 0,
+    pdfs: exports.length,
+  };
+  const contents = Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([part, count]) => t(`jobs.delete.${part}`, {count}))
+    .join(t('common.listSeparator'));
+  const isIssued = !warranty.followsDefaults || job.status === 'delivered';
+  return [
+    t(contents ? 'jobs.delete.withContents' : 'jobs.delete.alone', {
+      ...job,
+      contents,
+    }),
+    isIssued &&
+      isWarrantyRunning(warranty) &&
+      t('jobs.delete.warranty', {end: warrantyEnd(warranty)}),
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+export default function JobDetailScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const {jobId} = route.params;
+  const detail = useLoaded(loadDetail, jobId);
+  const startJob = useNewJob();
+  if (!detail.data) {
+    return <PendingScreen title={t('jobs.detail')} loaded={detail} />;
+  }
+  const {jobFile, exports, otherJobs} = detail.data;
+
+  async function remove() {
+    if (
+      await confirmDelete(
+        t('jobs.delete.title'),
+        deletionWarning(detail.data, t),
+      )
+    ) {
+      await deleteJob(jobId);
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Screen
+      title={t('jobs.detail')}
+      footer={<NextStepButton jobFile={jobFile} />}>
+      <VehicleCard
+        job={jobFile.job}
+        onPress={() => navigation.navigate('JobEdit', {jobId})}
+      />
+      <StatusControl jobFile={jobFile} />
+      <MenuList jobId={jobId} menus={jobFile.menus} />
+      <HandOverRows jobFile={jobFile} exports={exports} />
+      <PlateHistory jobs={otherJobs} />
+      <Button
+        kind="accent"
+        icon={CopyPlus}
+        label={t('jobs.newForVehicle')}
+        onPress={() => startJob(jobId)}
+      />
+      <Button
+        kind="danger"
+        icon={Trash}
+        label={t('jobs.delete.button')}
+        onPress={remove}
+      />
+    </Screen>
+  );
+}

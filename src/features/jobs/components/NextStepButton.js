@@ -1,0 +1,35 @@
+import {useNavigation} from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
+import Signature from 'lucide-react-native/icons/signature';
+import {useTranslation} from 'react-i18next';
+import {nextStep} from '../../../rules/jobFile';
+import Button from '../../../shared/components/Button';
+
+const STEPS = {
+  addMenu: {icon: Plus, screen: 'MenuEdit'},
+  shootBefore: {icon: Camera, screen: 'Camera', params: {stage: 'before'}},
+  shootAfter: {icon: Camera, screen: 'Camera', params: {stage: 'after'}},
+  handOver: {icon: Signature, screen: 'Signature', params: {handOver: true}},
+  signAgain: {icon: Signature, screen: 'Signature', params: {handOver: true}},
+  export: {icon: FileText, screen: 'Export', params: {template: 'warranty'}},
+  share: {icon: Share, screen: 'Export'},
+};
+
+export default function NextStepButton({jobFile}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {step, menuId} = nextStep(jobFile);
+  const {icon, screen, params} = STEPS[step];
+  return (
+    <Button
+      icon={icon}
+      label={t(`jobs.next.${step}`)}
+      onPress={() =>
+        navigation.navigate(screen, {jobId: jobFile.job.id, menuId, ...params})
+      }
+    />
+  );
+}

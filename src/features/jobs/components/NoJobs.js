@@ -1,0 +1,41 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Car from 'lucide-react-native/icons/car';
+import SearchX from 'lucide-react-native/icons/search-x';
+import {useTranslation} from 'react-i18next';
+import {loadSampleJob} from '../../../services/sampleJob';
+import Button from '../../../shared/components/Button';
+import EmptyState from '../../../shared/components/EmptyState';
+
+export function NoJobsYet({onCreate}) {
+  const {t} = useTranslation();
+  return (
+    <EmptyState
+      icon={Car}
+      title={t('jobs.empty.title')}
+      message={t('jobs.empty.message')}>
+      <Button label={t('jobs.empty.create')} onPress={onCreate} />
+      {loadSampleJob && (
+        <Button
+          kind="accent"
+          label={t('jobs.empty.sample')}
+          onPress={loadSampleJob}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+export function NothingFound({query, filter, onClear}) {
+  const {t} = useTranslation();
+  const isNoneDue = filter === 'due' && !query;
+  const texts = isNoneDue ? 'jobs.noneDue' : 'jobs.nothingFound';
+  return (
+    <EmptyState
+      icon={isNoneDue ? CalendarCheck : SearchX}
+      tone="neutral"
+      title={t(`${texts}.title`)}
+      message={isNoneDue || query ? t(`${texts}.message`) : undefined}>
+      <Button kind="accent" label={t('jobs.showAll')} onPress={onClear} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,26 @@
+import {useFormikContext} from 'formik';
+import {LIMITS} from '../../../rules/limits';
+import {suggestValues} from '../../../services/history';
+import Suggestions from '../../../shared/components/form/Suggestions';
+import TextField from '../../../shared/components/form/TextField';
+import {useLoaded} from '../../../store/useLoaded';
+
+/** A model or customer, with those from earlier jobs offered as it is typed. */
+export default function SuggestingField({name, ...props}) {
+  const {values, initialValues, setFieldValue} = useFormikContext();
+  const typed = values[name] === initialValues[name] ? '' : values[name];
+  const {data: suggestions = []} = useLoaded(suggestValues, name, typed);
+  return (
+    <TextField
+      name={name}
+      max={LIMITS.name}
+      autoCapitalize="words"
+      autoCorrect={false}
+      {...props}>
+      <Suggestions
+        values={suggestions}
+        onChoose={value => setFieldValue(name, value)}
+      />
+    </TextField>
+  );
+}

@@ -1,0 +1,40 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import {StyleSheet, View} from 'react-native';
+import IconTile from '../../../shared/components/IconTile';
+import Picture from '../../../shared/components/Picture';
+import Pill from '../../../shared/components/Pill';
+import Tappable from '../../../shared/components/Tappable';
+import {useImageUri} from '../../../store/useImageUri';
+
+/** A third of the grid's width. Its number is its place in the PDF's pairs. */
+export default function PhotoTile({photo, position, label, onPress}) {
+  return (
+    <Tappable
+      aria-label={[label, photo.comment].filter(Boolean).join(': ')}
+      onPress={onPress}
+      style={s.tile}>
+      <Picture
+        uri={useImageUri('thumbnail', photo.fileUri)}
+        style={s.picture}
+      />
+      <View style={s.marks}>
+        <Pill label={String(position)} />
+        {photo.comment && <IconTile icon={MessageSquareText} size={26} />}
+      </View>
+    </Tappable>
+  );
+}
+
+const s = StyleSheet.create({
+  tile: {width: '33.33%', paddingHorizontal: 4},
+  picture: {aspectRatio: 1},
+  marks: {
+    position: 'absolute',
+    left: 8,
+    right: 8,
+    bottom: 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,55 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {lacksWarrantyTerms} from '../../rules/jobFile';
+import {loadJobFile} from '../../services/jobs';
+import {photosSettled} from '../../services/newPhotos';
+import PendingScreen from '../../shared/components/PendingScreen';
+import {useBusinessStore} from '../../store/businessStore';
+import {useLoaded} from '../../store/useLoaded';
+import BusinessSetup from './components/BusinessSetup';
+import Review from './components/Review';
+import Signing from './components/Signing';
+
+// A damage shot that is still saving belongs in what the customer is shown.
+const loadSettledJob = jobId => photosSettled().then(() => loadJobFile(jobId));
+
+/** The business's details if they are lacking, then the customer's review, then the pad. */
+export default function SignatureScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const {jobId, handOver} = route.params;
+  const loaded = useLoaded(loadSettledJob, jobId);
+  const profile = useBusinessStore(state => state.profile);
+  const [isSetUp, setIsSetUp] = useState(false);
+  const [reviewed, setReviewed] = useState(null);
+  if (!loaded.data) {
+    return (
+      <PendingScreen title={t('warranty.signature.title')} loaded={loaded} />
+    );
+  }
+  const {warranty} = loaded.data;
+  const needsTerms = warranty.followsDefaults && lacksWarrantyTerms(warranty);
+
+  const leave = () =>
+    handOver
+      ? navigation.replace('Export', {
+          jobId,
+          template: 'warranty',
+          startsAtOnce: true,
+        })
+      : navigation.goBack();
+
+  if (reviewed) {
+    return <Signing jobFile={reviewed} onSaved={leave} />;
+  }
+  if (!isSetUp && (!profile.companyName || needsTerms)) {
+    return (
+      <BusinessSetup
+        needsTerms={needsTerms}
+        onSaved={() => loaded.reload().then(() => setIsSetUp(true))}
+      />
+    );
+  }
+  return (
+    <Review jobFile={loaded.data} onAgree={() => setReviewed(loaded.data)} />
+  );
+}

@@ -1,0 +1,77 @@
+import {useTranslation} from 'react-i18next';
+import {formatLongDate, warrantyEnd} from '../../rules/dates';
+import {warrantySchema} from '../../rules/schemas';
+import {loadJobFile} from '../../services/jobs';
+import {saveWarranty} from '../../services/warranty';
+import Card from '../../shared/components/Card';
+import Facts from '../../shared/components/Facts';
+import DateField from '../../shared/components/form/DateField';
+import FormScreen from '../../shared/components/form/FormScreen';
+import TermsFields from '../../shared/components/form/TermsFields';
+import {formValues} from '../../shared/components/form/useForm';
+import PendingScreen from '../../shared/components/PendingScreen';
+import {useDraftForm, useFormSource} from '../../store/useDraftForm';
+
+const TERMS = ['termMonths', 'coverage', 'exclusions'];
+
+function EndDate({values, jobDate}) {
+  const {t, i18n} = useTranslation();
+  const {data} = warrantySchema
+    .pick({termMonths: true, startDate: true})
+    .safeParse(values);
+  const end =
+    data && warrantyEnd({...data, startDate: data.startDate ?? jobDate});
+  const noEnd = data ? t('warranty.noTerm') : '–';
+  return (
+    <Card role="status">
+      <Facts
+        facts={[
+          [t('warranty.end'), end ? formatLongDate(end, i18n.language) : noEnd],
+        ]}
+      />
+    </Card>
+  );
+}
+
+function WarrantyForm({source, navigation}) {
+  const {t} = useTranslation();
+  const {job, warranty} = source.record;
+  const form = useDraftForm({
+    source,
+    schema: warrantySchema,
+    savedValues: {
+      ...formValues(warranty, TERMS),
+      startDate: warranty.followsJobDate ? '' : warranty.startDate,
+    },
+    save: values => saveWarranty(job.id, values),
+    onSaved: () => navigation.goBack(),
+  });
+  return (
+    <FormScreen title={t('warranty.title')} form={form}>
+      <TermsFields names={TERMS}>
+        <DateField
+          name="startDate"
+          label={t('warranty.start')}
+          blankLabel={t('warranty.sameAsJobDate', {date: job.jobDate})}
+          startAt={job.jobDate}
+        />
+        <EndDate values={form.values} jobDate={job.jobDate} />
+      </TermsFields>
+    </FormScreen>
+  );
+}
+
+export default function WarrantyScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const {jobId} = route.params;
+  const source = useFormSource(
+    {id: `warranty ${jobId}`, jobId},
+    loadJobFile,
+    jobId,
+  );
+  return source.data ? (
+    <WarrantyForm source={source.data} navigation={navigation} />
+  ) : (
+    <PendingScreen title={t('warranty.title')} loaded={source} />
+  );
+}

@@ -1,0 +1,101 @@
+import {useNavigation} from '@react-navigation/native';
+import Signature from 'lucide-react-native/icons/signature';
+import {useTranslation} from 'react-i18next';
+import {formatLongDate, warrantyEnd} from '../../../rules/dates';
+import {lacksWarrantyTerms, VEHICLE_FIELDS} from '../../../rules/jobFile';
+import {photosInStage} from '../../../rules/signedContent';
+import AppText from '../../../shared/components/AppText';
+import Button from '../../../shared/components/Button';
+import Card from '../../../shared/components/Card';
+import Facts from '../../../shared/components/Facts';
+import JobFacts from '../../../shared/components/JobFacts';
+import Notice from '../../../shared/components/Notice';
+import Row from '../../../shared/components/Row';
+import Screen from '../../../shared/components/Screen';
+import SectionTitle from '../../../shared/components/SectionTitle';
+import DamageLog from './DamageLog';
+
+function Terms({warranty}) {
+  const {t, i18n} = useTranslation();
+  const end = warrantyEnd(warranty);
+  const wording = ['coverage', 'exclusions'].filter(part => warranty[part]);
+  return (
+    <Card>
+      <Facts
+        facts={[
+          [
+            t('warranty.term'),
+            end
+              ? t('warranty.months', {count: warranty.termMonths})
+              : t('warranty.noTerm'),
+          ],
+          [
+            t('warranty.start'),
+            end && formatLongDate(warranty.startDate, i18n.language),
+          ],
+          [t('warranty.end'), end && formatLongDate(end, i18n.language)],
+        ]}
+      />
+      {wording.map(part => (
+        <AppText key={part}>
+          <AppText
+            kind="label"
+            color="quiet">{`${t(`warranty.${part}`)}\n`}</AppText>
+          {warranty[part]}
+        </AppText>
+      ))}
+    </Card>
+  );
+}
+
+/** Everything that the signature will stand for, for the customer to read. */
+export default function Review({jobFile, onAgree}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {job, menus, warranty} = jobFile;
+  // Filling these in afterwards would mean signing again.
+  const gaps = [
+    !job.customerName && {kind: 'customerName', screen: 'JobEdit'},
+    lacksWarrantyTerms(warranty) && {kind: 'terms', screen: 'Warranty'},
+  ].filter(Boolean);
+  return (
+    <Screen
+      title={t('warranty.review.title')}
+      footer={
+        <Button
+          icon={Signature}
+          label={t('warranty.review.agree')}
+          onPress={onAgree}
+        />
+      }>
+      <AppText color="quiet">{t('warranty.review.message')}</AppText>
+      {gaps.map(({kind, screen}) => (
+        <Notice
+          key={kind}
+          tone="caution"
+          message={t(`export.notices.${kind}.title`)}>
+          <Button
+            kind="link"
+            label={t('warranty.review.fillIn')}
+            onPress={() => navigation.navigate(screen, {jobId: job.id})}
+          />
+        </Notice>
+      ))}
+      <SectionTitle title={t('warranty.parts.vehicle')} />
+      <Card>
+        <JobFacts job={job} fields={[...VEHICLE_FIELDS, 'jobDate']} />
+      </Card>
+      <SectionTitle title={t('warranty.parts.menus')} />
+      <Card divided>
+        {menus.map(menu => (
+          <Row key={menu.id} title={menu.name} detail={menu.productName} />
+        ))}
+        {menus.length === 0 && <Row title={t('warranty.review.noMenus')} />}
+      </Card>
+      <SectionTitle title={t('warranty.parts.warranty')} />
+      <Terms warranty={warranty} />
+      <SectionTitle title={t('warranty.parts.damage')} />
+      <DamageLog photos={photosInStage(menus, 'existingDamage')} />
+    </Screen>
+  );
+}
