@@ -1,0 +1,2 @@
+/** In a browser every temporary file is in the scratch folder. */
+export async function removeLeftovers() {}

@@ -1,0 +1,8 @@
+import {readBlob} from './files';
+
+/** In a browser, sharing downloads the file. */
+export async function shareFile(path, {name, type}) {
+  const href = URL.createObjectURL(new Blob([await readBlob(path)], {type}));
+  Object.assign(document.createElement('a'), {href, download: name}).click();
+  URL.revokeObjectURL(href);
+}
