@@ -12,17 +12,25 @@ const QUIET_EXPO = {EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'};
 const succeeds = (command, ...args) =>
   spawnSync(command, args, {stdio: 'ignore'}).status === 0;
 
+const areInstalled = packages => succeeds('dpkg', '-s', ...packages);
+
+const FONTS = [
+  'fonts-roboto-unhinted',
+  'fonts-noto-cjk',
+  'fonts-noto-color-emoji',
+];
+const WEBKIT = ['gjs', 'gir1.2-webkit2-4.1', 'xvfb', 'xauth'];
+
 const PROGRAMS = {
   chromium: {
     isPresent: findChromium,
     packages: ['chromium'],
     advice: 'Install Chrome or Chromium, or set CHROME_PATH to it.',
   },
-  // Without them, a browser on Debian draws Japanese and emoji as boxes.
+  // Android's own faces. Without them, Japanese and emoji are drawn as boxes.
   fonts: {
-    isPresent: () =>
-      succeeds('dpkg', '-s', 'fonts-noto-cjk', 'fonts-noto-color-emoji'),
-    packages: ['fonts-noto-cjk', 'fonts-noto-color-emoji'],
+    isPresent: () => areInstalled(FONTS),
+    packages: FONTS,
   },
   poppler: {
     isPresent: () => succeeds('pdfinfo', '-v'),
@@ -31,9 +39,8 @@ const PROGRAMS = {
   },
   // Where it can't be installed, the tests that print with WebKit are skipped.
   webkit: {
-    isPresent: () =>
-      succeeds('dpkg', '-s', 'gjs', 'gir1.2-webkit2-4.1', 'xvfb', 'xauth'),
-    packages: ['gjs', 'gir1.2-webkit2-4.1', 'xvfb', 'xauth'],
+    isPresent: () => areInstalled(WEBKIT),
+    packages: WEBKIT,
   },
 };
 

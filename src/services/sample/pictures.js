@@ -6,8 +6,8 @@ const GLASS =
 
 const repeat = (count, draw) =>
   Array.from({length: count}, (_, index) => draw(index)).join('');
-// Spreads marks evenly with no pattern, and alike on every run.
-const scatter = (index, step, range) => ((index * step) % 1) * range;
+// Spreads marks with no pattern, and alike on every run.
+const scatter = (index, step, range) => ((index * index * step) % 1) * range;
 
 const wheel = (x, rim) =>
   `<circle cx="${x}" cy="700" r="112" fill="#14171c"/><circle cx="${x}" cy="700" r="70" fill="#39404a"/>` +
@@ -22,10 +22,10 @@ const spots = (count, radius, paint) =>
   repeat(
     count,
     index =>
-      `<circle cx="${200 + scatter(index, 0.7549, 1220)}" cy="${520 + scatter(index, 0.5698, 170)}" r="${radius * (0.4 + scatter(index, 0.618, 1))}" ${paint}/>`,
+      `<circle cx="${200 + scatter(index, 0.7548776662, 1220)}" cy="${520 + scatter(index, 0.569840291, 170)}" r="${radius * (0.4 + scatter(index, 0.618, 1))}" ${paint}/>`,
   );
 
-const DIRT = spots(150, 13, 'fill="#9a8f78" opacity=".5"');
+const DIRT = spots(420, 7, 'fill="#a59c88" opacity=".35"');
 const GLOSS =
   '<path d="M200 590q600-75 1230-25v20q-620-40-1230 25z" fill="#fff" opacity=".45"/>';
 const MARKS = {

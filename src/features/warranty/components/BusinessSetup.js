@@ -31,7 +31,7 @@ export default function BusinessSetup({needsTerms, onSaved}) {
   const [schema] = useState(needsTerms ? WITH_TERMS : companySchema);
   const source = useProfileSource(schema);
   return source.data ? (
-    <SetupForm source={source.data} {...{withTerms, onSaved}} />
+    <SetupForm source={source.data} {...{schema, onSaved}} />
   ) : (
     <PendingScreen title={t('warranty.setup.title')} loaded={source} />
   );

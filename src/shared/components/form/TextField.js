@@ -78,6 +78,13 @@ export default function TextField({
 }
 
 const s = StyleSheet.create({
-  input: {fontSize: 16, paddingHorizontal: 14, paddingVertical: 12},
+  // The border shows the focus, in place of a browser's own ring.
+  input: {
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    fontSize: 16,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+  },
   lines: {minHeight: 112, maxHeight: 200, textAlignVertical: 'top'},
 });
