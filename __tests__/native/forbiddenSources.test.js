@@ -5,7 +5,7 @@ test.each([
   ['/node_modules/react-native-web/dist/index.js', 'browser code'],
   ['/app/node_modules/react-dom/client.js', 'browser code'],
   ['node_modules/idb/build/index.js', 'browser code'],
-  ['C:\\app\\node_modules\\fflate\\esm\\browser.js', 'browser code'],
+  ['C:\\app\\node_modules\\idb\\build\\index.js', 'browser code'],
   ['/src/services/sample/pictures.js', 'sample data'],
   ['/src/device/purchaseStandIn.js', 'the purchase stand-in'],
 ])('%s is refused as %s', (source, kind) => {
@@ -16,7 +16,7 @@ test('the phone’s own code passes', () => {
   expect(
     forbiddenSources([
       '/src/device/billing.js',
-      '/node_modules/react-native-worklets/src/index.ts',
+      '/node_modules/react-native-reanimated/src/web/Easing.web.js',
       '/node_modules/react-native/src/private/webapis/dom/nodes/ReadOnlyNode.js',
     ]),
   ).toEqual([]);

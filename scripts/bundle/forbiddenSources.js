@@ -1,7 +1,9 @@
 const FORBIDDEN = {
   'browser code': [
-    /\.web\.[jt]sx?$/,
-    /(^|\/)node_modules\/(react-native-web|react-dom|idb|fflate)\//,
+    // Only our own twins: Reanimated imports its .web files on every platform.
+    /^(?!.*node_modules).*\.web\.js$/,
+    // Not fflate, which the report's line breaker also needs.
+    /(^|\/)node_modules\/(react-native-web|react-dom|idb)\//,
   ],
   'sample data': [/(^|\/)src\/services\/sample\//],
   'the purchase stand-in': [/(^|\/)src\/device\/purchaseStandIn\.js$/],
