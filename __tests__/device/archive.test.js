@@ -15,7 +15,7 @@ test('a folder survives packing and unpacking, with progress', async () => {
   const [packing, unpacking] = [jest.fn(), jest.fn()];
 
   await zipFolder(documentPath('data'), ARCHIVE, packing);
-  await unzipArchive(ARCHIVE, FOLDER, unpacking);
+  await unzipArchive(ARCHIVE, FOLDER, {onProgress: unpacking});
 
   expect(await filesIn(ARCHIVE)).toEqual([
     {path: 'photos/1.jpg', size: 5000, isFolder: false},

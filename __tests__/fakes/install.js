@@ -45,13 +45,24 @@ const KEPT_MODULES = [
   'expo',
 ];
 
+// These hold no state, and loading them at every relaunch would take most of a test's time.
+const STATELESS_MODULES = [
+  ...['addDays', 'addMonths', 'format', 'isExists'].map(
+    name => `date-fns/${name}`,
+  ),
+  'fuse.js/basic',
+  'i18next',
+  'zod/v3',
+  '../../src/report/planReport',
+];
+
 function keep(name) {
   let module;
   jest.doMock(name, () => (module ??= jest.requireActual(name)));
 }
 
 export function installFakes() {
-  KEPT_MODULES.forEach(keep);
+  [...KEPT_MODULES, ...STATELESS_MODULES].forEach(keep);
   const phoneModule = jest.requireActual('./phone');
   jest.doMock('./phone', () => phoneModule);
 

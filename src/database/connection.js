@@ -18,6 +18,18 @@ export function onDamage(listener) {
   reportDamage = listener;
 }
 
+async function open() {
+  const opened = await openDatabaseAsync(DATABASE_NAME);
+  try {
+    await opened.execAsync('PRAGMA foreign_keys = ON');
+    return opened;
+  } catch (error) {
+    // Left open, it would be handed out again even after its file is set aside.
+    await opened.closeAsync();
+    throw error;
+  }
+}
+
 export function closeDatabase() {
   return inTurn(async () => {
     const closing = database;
@@ -30,11 +42,7 @@ export function closeDatabase() {
 export function read(task) {
   return inTurn(async () => {
     try {
-      if (!database) {
-        const opened = await openDatabaseAsync(DATABASE_NAME);
-        await opened.execAsync('PRAGMA foreign_keys = ON');
-        database = opened;
-      }
+      database ??= await open();
       return await task(database);
     } catch (error) {
       if (isDamage(error)) {

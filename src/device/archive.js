@@ -39,8 +39,8 @@ export async function listArchive(archive) {
   }));
 }
 
-/** A failure leaves what was already unpacked. */
-export async function unzipArchive(archive, folder, onProgress) {
+/** Unpacks everything, or `only` the entries named. A failure leaves what was unpacked. */
+export async function unzipArchive(archive, folder, {only, onProgress} = {}) {
   await makeFolder(folder);
-  await withProgress(onProgress, () => unzip(archive, folder));
+  await withProgress(onProgress, () => unzip(archive, folder, {entries: only}));
 }

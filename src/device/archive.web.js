@@ -28,14 +28,14 @@ export async function listArchive(archive) {
   return entries;
 }
 
-export async function unzipArchive(archive, folder, onProgress) {
+export async function unzipArchive(archive, folder, {only, onProgress}) {
   const files = Object.entries(
     unzipSync(await bytesOf(await readBlob(archive)), {
-      filter: ({name}) => !name.endsWith('/'),
+      filter: ({name}) => (only ? only.includes(name) : !name.endsWith('/')),
     }),
   );
   for (const [index, [name, bytes]] of files.entries()) {
     await writeBlob(`${folder}/${name}`, new Blob([bytes]));
-    onProgress((index + 1) / files.length);
+    onProgress?.((index + 1) / files.length);
   }
 }

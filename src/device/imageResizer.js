@@ -1,6 +1,7 @@
 import {ImageManipulator} from 'expo-image-manipulator';
 import pLimit from 'p-limit';
 import {AppError} from '../rules/AppError';
+import {fitLongEdge} from '../rules/imageSizes';
 
 // Each image is decoded at full size, so two at once can exhaust the memory.
 const oneAtATime = pLimit(1);
@@ -18,14 +19,9 @@ async function resize(uri, {longEdge, quality, format}) {
 
   try {
     let image = await render();
-    const scale = longEdge / Math.max(image.width, image.height);
-    if (scale < 1) {
+    if (Math.max(image.width, image.height) > longEdge) {
       // Both sides, or each platform rounds the other in its own way, even to 0.
-      const scaled = side => Math.max(1, Math.round(side * scale));
-      context.resize({
-        width: scaled(image.width),
-        height: scaled(image.height),
-      });
+      context.resize(fitLongEdge(image, longEdge));
       image = await render();
     }
     return await image.saveAsync({format, compress: quality});
@@ -34,5 +30,5 @@ async function resize(uri, {longEdge, quality, format}) {
   }
 }
 
-/** Resolves to `{uri, width, height}` of an upright copy. Runs in browsers too. */
+/** Resolves to `{uri, width, height}` of an upright copy. */
 export const resizeUri = (uri, size) => oneAtATime(resize, uri, size);

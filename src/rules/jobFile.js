@@ -72,14 +72,21 @@ function nextShot(menus) {
     : {step: 'shootAfter', menuId: menus[0].id};
 }
 
-/** @returns {{step: string, menuId?: string}} what the technician most likely does next */
-export function nextStep(jobFile) {
+/**
+ * What the technician most likely does next.
+ * @param {{template, isOutdated, isLost}[]} exports The job's PDFs, newest first.
+ * @returns {{step: string, menuId?: string, pdf?: object}}
+ */
+export function nextStep(jobFile, exports = []) {
   const signature = signatureState(jobFile);
   if (signature === 'outdated') {
     return {step: 'signAgain'};
   }
   if (jobFile.job.status === 'delivered') {
-    return {step: 'share'};
+    const pdf = exports.find(({template}) => template === 'warranty');
+    return pdf && !pdf.isOutdated && !pdf.isLost
+      ? {step: 'share', pdf}
+      : {step: 'export'};
   }
   if (jobFile.menus.length === 0) {
     return {step: 'addMenu'};

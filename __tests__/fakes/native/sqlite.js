@@ -5,7 +5,7 @@ import {nativeError} from '../state';
 import {atEndOfLaunch, createSteps} from '../steps';
 
 const {Database} = global.host.sqlJs;
-const ONLY_READS = /^\s*(SELECT\b|PRAGMA [^=]*$)/i;
+const ONLY_READS = /^\s*(SELECT\b|PRAGMA (foreign_keys|[^=]*$))/i;
 const ENDS_TRANSACTION = /^\s*(COMMIT|END|ROLLBACK)\b/i;
 
 // The native module hands out one connection per path until all its users close it.

@@ -46,8 +46,9 @@ function list(archive) {
   return entries;
 }
 
-function unpack(archive, folder, share = 1) {
-  const entries = Object.entries(read(archive));
+function unpack(archive, folder, only, share = 1) {
+  const filter = ({name}) => !only || only.includes(name);
+  const entries = Object.entries(read(archive, {filter}));
   entries.slice(0, entries.length * share).forEach(([name, bytes], index) => {
     const target = path.resolve(folder, name);
     if (!target.startsWith(folder + path.sep)) {
@@ -79,11 +80,11 @@ export function createZipArchive() {
         () => disk.writeHalf(target, pack(folder, target, level)),
       ),
     listContents: archive => step('zip list', () => list(archive)),
-    unzip: (archive, folder) =>
+    unzip: (archive, folder, _charset, only) =>
       step(
         `unzip ${disk.shortName(folder)}`,
-        () => unpack(archive, folder),
-        () => unpack(archive, folder, 0.5),
+        () => unpack(archive, folder, only),
+        () => unpack(archive, folder, only, 0.5),
       ),
   };
 }

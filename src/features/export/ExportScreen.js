@@ -1,4 +1,3 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TEMPLATES} from '../../rules/choices';
@@ -16,12 +15,11 @@ import Notice from '../../shared/components/Notice';
 import PendingScreen from '../../shared/components/PendingScreen';
 import Screen from '../../shared/components/Screen';
 import Segments from '../../shared/components/Segments';
-import {errorMessage} from '../../shared/i18n/i18n';
 import {useLoaded} from '../../store/useLoaded';
 import CompanyDialog from './components/CompanyDialog';
 import EarlierExports from './components/EarlierExports';
 import FirstPages from './components/FirstPages';
-import GenerateProgress from './components/GenerateProgress';
+import GenerateFooter from './components/GenerateFooter';
 import MissingList from './components/MissingList';
 import {useGenerate} from './useGenerate';
 
@@ -63,23 +61,11 @@ function ExportChoices({source, exports, remembered, params, navigation}) {
     generating.start(chosen);
   }
 
-  const footer = generating.progress ? (
-    <GenerateProgress {...generating.progress} onCancel={generating.cancel} />
-  ) : (
-    <>
-      {generating.error && (
-        <Notice
-          role="alert"
-          tone="danger"
-          message={errorMessage(generating.error)}
-        />
-      )}
-      <Button
-        icon={FileText}
-        label={t(generating.error ? 'common.retry' : 'export.generate')}
-        onPress={() => generate(template)}
-      />
-    </>
+  const footer = (
+    <GenerateFooter
+      generating={generating}
+      onGenerate={() => generate(template)}
+    />
   );
   return (
     <Screen title={t('export.title')} footer={footer}>
@@ -90,7 +76,10 @@ function ExportChoices({source, exports, remembered, params, navigation}) {
           label: t(`export.templates.${value}`),
         }))}
         value={template}
-        onChange={choose}
+        onChange={chosen => {
+          generating.cancel();
+          choose(chosen);
+        }}
         disabled={Boolean(generating.progress)}
       />
       <AppText kind="small" color="quiet">
@@ -121,6 +110,8 @@ function ExportChoices({source, exports, remembered, params, navigation}) {
         exports={exports}
         isPro={source.isPro}
         onGenerate={generate}
+        onDelete={generating.cancel}
+        disabled={Boolean(generating.progress)}
       />
       {generating.companyQuestion && (
         <CompanyDialog

@@ -15,7 +15,7 @@ export function useGenerate(source) {
   const navigation = useNavigation();
   const jobId = source.jobFile.job.id;
   const run = useRef(null);
-  const [{progress, error}, setState] = useState({});
+  const [{progress, error, record}, setState] = useState({});
   const [companyQuestion, setCompanyQuestion] = useState(null);
 
   /** Resolves to false if the question was dismissed, and true if answered or skipped. */
@@ -60,11 +60,11 @@ export function useGenerate(source) {
         source.business.companyName || (await askCompany({canSkip: true}));
       if (hasCompany && (await acceptsSignatureLine(template))) {
         const onStep = step => show({progress: step});
-        const record = await generatePdf(jobId, template, {signal, onStep});
-        show({});
+        const made = await generatePdf(jobId, template, {signal, onStep});
+        show({record: made});
         if (!signal.aborted) {
           // The share sheet may never report back, so nothing waits for it.
-          shareExport(record).catch(showError);
+          shareExport(made).catch(showError);
         }
       }
     } catch (failure) {
@@ -76,6 +76,7 @@ export function useGenerate(source) {
     }
   }
 
+  /** Also forgets the last outcome. */
   function cancel() {
     run.current?.abort();
     run.current = null;
@@ -91,5 +92,5 @@ export function useGenerate(source) {
     };
   }, [navigation]);
 
-  return {start, cancel, askCompany, progress, error, companyQuestion};
+  return {start, cancel, askCompany, progress, error, record, companyQuestion};
 }

@@ -84,7 +84,7 @@ export default function JobDetailScreen({navigation, route}) {
   return (
     <Screen
       title={t('jobs.detail')}
-      footer={<NextStepButton jobFile={jobFile} />}>
+      footer={<NextStepButton jobFile={jobFile} exports={exports} />}>
       <VehicleCard
         job={jobFile.job}
         onPress={() => navigation.navigate('JobEdit', {jobId})}

@@ -51,43 +51,59 @@ async function checkListing(entries) {
   return documents[0].path.slice(0, -BACKUP_DOCUMENT.length);
 }
 
-async function unpack(zipPath, folder, onProgress) {
-  const entries = await listEntries(zipPath);
-  const wrapper = await checkListing(entries);
-  await unzipArchive(zipPath, folder, onProgress).catch(cause =>
+function unpack(zipPath, folder, options) {
+  return unzipArchive(zipPath, folder, options).catch(cause =>
     blameFullDisk(refusal('cutOff', {}, cause)),
   );
-  const root = `${folder}/${wrapper}`.slice(0, -1);
-  const files = (await listFolder(root)).filter(file => !file.isFolder);
-  const sizes = new Map(files.map(({name, size}) => [wrapper + name, size]));
-  const isShort = ({path, size}) => sizes.has(path) && sizes.get(path) !== size;
-  if (entries.some(isShort)) {
+}
+
+/** The document is unpacked alone, so that a bad one is refused before gigabytes of photos. */
+async function readRecords(zipPath, folder, entry) {
+  await unpack(zipPath, folder, {only: [entry]});
+  const json = await readText(`${folder}/${entry}`).catch(cause =>
+    Promise.reject(refusal('malformed', {field: BACKUP_DOCUMENT}, cause)),
+  );
+  return readBackupDocument(json);
+}
+
+/** Maps each fileUri that the archive has to its unpacked path. */
+async function findFiles(fileUris, {folder, wrapper, entries}) {
+  const unpacked = await listFolder(`${folder}/${wrapper}`.slice(0, -1));
+  const sizes = new Map(
+    unpacked
+      .filter(file => !file.isFolder)
+      .map(({name, size}) => [wrapper + name, size]),
+  );
+  if (
+    entries.some(({path, size}) => sizes.has(path) && sizes.get(path) !== size)
+  ) {
     throw refusal('cutOff');
   }
-  return {root, names: new Set(files.map(file => file.name))};
+  const entryOf = fileUri => wrapper + fileUri.split('/').pop();
+  return new Map(
+    fileUris
+      .filter(fileUri => sizes.has(entryOf(fileUri)))
+      .map(fileUri => [fileUri, `${folder}/${entryOf(fileUri)}`]),
+  );
 }
 
 /**
  * @returns {Promise<{records, files: Map<string, string>, lostFiles: number, folder: string}>}
- *   `files` maps each fileUri to its unpacked path. Hand the result to
- *   `restoreBackup` or `dismissBackup`.
+ *   Hand it to `restoreBackup` or `dismissBackup`.
  */
-export async function inspectBackup(zipPath, onProgress = () => {}) {
+export async function inspectBackup(zipPath, onProgress) {
+  const entries = await listEntries(zipPath);
+  const wrapper = await checkListing(entries);
   const folder = scratchPath();
   try {
-    const {root, names} = await unpack(zipPath, folder, onProgress);
-    const json = await readText(`${root}/${BACKUP_DOCUMENT}`).catch(cause =>
-      Promise.reject(refusal('malformed', {field: BACKUP_DOCUMENT}, cause)),
+    const records = await readRecords(
+      zipPath,
+      folder,
+      wrapper + BACKUP_DOCUMENT,
     );
-    const records = readBackupDocument(json);
+    await unpack(zipPath, folder, {onProgress});
     const named = mediaOf(records);
-    const files = new Map();
-    for (const fileUri of named) {
-      const name = fileUri.split('/').pop();
-      if (names.has(name)) {
-        files.set(fileUri, `${root}/${name}`);
-      }
-    }
+    const files = await findFiles(named, {folder, wrapper, entries});
     return {records, files, lostFiles: named.length - files.size, folder};
   } catch (error) {
     await discardTemporary(folder);

@@ -7,6 +7,7 @@ import {AppError} from '../../rules/AppError';
 import {discardTemporary} from '../commit';
 import {dataPath} from '../dataFolder';
 import {imageCopy} from '../imageCopies';
+import {markDamaged} from './source';
 
 const MIME_TYPES = {
   photo: 'image/jpeg',
@@ -17,9 +18,20 @@ const TRAILER_BYTES = 32;
 // Enough to keep the native side busy, and few enough that Cancel stops soon.
 const IMAGES_AT_ONCE = 8;
 
+async function printCopy(fileUri) {
+  try {
+    return await imageCopy('print', fileUri);
+  } catch (error) {
+    if (error.messageKey !== 'photos.errors.unreadable') {
+      throw error;
+    }
+    markDamaged(fileUri);
+    throw new AppError('export.errors.damagedPhoto', {}, error);
+  }
+}
+
 async function imageUrl({kind, fileUri}) {
-  const path =
-    kind === 'photo' ? await imageCopy('print', fileUri) : dataPath(fileUri);
+  const path = kind === 'photo' ? await printCopy(fileUri) : dataPath(fileUri);
   return [fileUri, await printImageUrl(path, MIME_TYPES[kind])];
 }
 

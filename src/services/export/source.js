@@ -8,6 +8,7 @@ import {signatureNotice} from '../../rules/exportNotices';
 import {allPhotos} from '../../rules/jobFile';
 import {i18n} from '../../shared/i18n/i18n';
 import {loadBusiness} from '../business';
+import {announceChange} from '../changes';
 import {dataPath} from '../dataFolder';
 import {loadJobFile} from '../jobs';
 import {photosSettled} from '../newPhotos';
@@ -22,7 +23,16 @@ export function rememberTemplate(template) {
   return writeFlag('template', template).catch(() => {});
 }
 
-const isLost = async fileUri => !(await exists(dataPath(fileUri)));
+const damagedFiles = new Set();
+
+/** From now on the photo counts as lost, so that it can't block the job's PDFs. */
+export function markDamaged(fileUri) {
+  damagedFiles.add(fileUri);
+  announceChange();
+}
+
+const isLost = async fileUri =>
+  damagedFiles.has(fileUri) || !(await exists(dataPath(fileUri)));
 
 /** @returns {Promise<?{jobFile, business, isPro, isLogoLost, signatureXml}>} null once the job is deleted */
 export async function loadExportSource(jobId) {

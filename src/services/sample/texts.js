@@ -23,7 +23,7 @@ export const SAMPLE_TEXTS = {
       model: 'トヨタ ハリアー',
       year: 2022,
       color: 'ブルー',
-      customerName: '見本のお客様',
+      customerName: 'サンプル商会',
     },
     body: {
       name: 'ボディコーティング',

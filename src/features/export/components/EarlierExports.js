@@ -21,7 +21,7 @@ import SectionTitle from '../../../shared/components/SectionTitle';
 import Wrap from '../../../shared/components/Wrap';
 import {GAP} from '../../../shared/constants/layout';
 
-function EarlierExport({record, isPro, onGenerate}) {
+function EarlierExport({record, isPro, disabled, onGenerate, onDelete}) {
   const {t, i18n} = useTranslation();
   const {
     template,
@@ -47,6 +47,7 @@ function EarlierExport({record, isPro, onGenerate}) {
       )
     ) {
       await deleteExport(record);
+      onDelete();
     }
   }
 
@@ -64,6 +65,7 @@ function EarlierExport({record, isPro, onGenerate}) {
           icon={Trash}
           color="quiet"
           label={t('export.earlier.delete')}
+          disabled={disabled}
           onPress={remove}
         />
       </View>
@@ -93,6 +95,7 @@ function EarlierExport({record, isPro, onGenerate}) {
           <Button
             kind="accent"
             label={t(`export.earlier.${remake}`)}
+            disabled={disabled}
             onPress={() => onGenerate(template)}
           />
         )}

@@ -6,6 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import Signature from 'lucide-react-native/icons/signature';
 import {useTranslation} from 'react-i18next';
 import {nextStep} from '../../../rules/jobFile';
+import {shareExport} from '../../../services/export/earlierExports';
 import Button from '../../../shared/components/Button';
 
 const STEPS = {
@@ -15,20 +16,26 @@ const STEPS = {
   handOver: {icon: Signature, screen: 'Signature', params: {handOver: true}},
   signAgain: {icon: Signature, screen: 'Signature', params: {handOver: true}},
   export: {icon: FileText, screen: 'Export', params: {template: 'warranty'}},
-  share: {icon: Share, screen: 'Export'},
+  share: {icon: Share},
 };
 
-export default function NextStepButton({jobFile}) {
+export default function NextStepButton({jobFile, exports}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {step, menuId} = nextStep(jobFile);
+  const {step, menuId, pdf} = nextStep(jobFile, exports);
   const {icon, screen, params} = STEPS[step];
   return (
     <Button
       icon={icon}
       label={t(`jobs.next.${step}`)}
       onPress={() =>
-        navigation.navigate(screen, {jobId: jobFile.job.id, menuId, ...params})
+        pdf
+          ? shareExport(pdf)
+          : navigation.navigate(screen, {
+              jobId: jobFile.job.id,
+              menuId,
+              ...params,
+            })
       }
     />
   );

@@ -1,0 +1,147 @@
+import fs from 'fs';
+import {phone} from '../fakes/phone';
+import {failsWith, launchApp, makeJob, shoot, strayFiles} from '../support/app';
+
+let app, jobId, menuId;
+beforeEach(async () => {
+  app = await launchApp();
+  ({jobId, menuId} = await makeJob(app, {stages: []}));
+});
+afterEach(() => app.copiesPrepared());
+
+const menus = async () => (await app.loadJobFile(jobId)).menus;
+const photos = async () => (await menus())[0].photos;
+
+test('a stored photo is an upright JPEG of at most 2000 px, never enlarged', async () => {
+  await shoot(app, menuId, 'before', {
+    width: 4000,
+    height: 3000,
+    orientation: 6,
+  });
+  await shoot(app, menuId, 'before', {width: 640, height: 480, format: 'png'});
+  const sizes = [
+    {width: 1500, height: 2000},
+    {width: 640, height: 480},
+  ];
+  expect(await photos()).toMatchObject(sizes);
+  const files = await Promise.all(
+    (await photos()).map(({fileUri}) =>
+      global.host.sharp(app.dataPath(fileUri)).metadata(),
+    ),
+  );
+  expect(files).toMatchObject(sizes.map(size => ({...size, format: 'jpeg'})));
+  expect(files.map(file => file.exif)).toEqual([undefined, undefined]);
+});
+
+test('30 quick shots keep their order and the stage of their tap', async () => {
+  const stages = Array.from({length: 30}, (_, n) =>
+    n % 3 ? 'before' : 'after',
+  );
+  const ids = await Promise.all(stages.map(stage => shoot(app, menuId, stage)));
+  expect(await photos()).toMatchObject(
+    ids.map((id, n) => ({id, stage: stages[n]})),
+  );
+  await app.copiesPrepared();
+  expect(await strayFiles(app)).toEqual([]);
+});
+
+test('low storage saves nothing, and says why', async () => {
+  const source = await phone.putPicture();
+  phone.setFreeBytes(1000);
+  await failsWith(
+    app.savePhoto(source, {menuId, stage: 'before'}),
+    'common.errors.storageLow',
+  );
+  expect(await photos()).toEqual([]);
+  expect(await strayFiles(app)).toEqual([]);
+});
+
+test('an import keeps the good photos and names each one that failed', async () => {
+  const good = await phone.picture();
+  phone.nextPick([
+    good,
+    Buffer.alloc(0),
+    null,
+    Buffer.from('not a picture'),
+    good,
+  ]);
+  const onProgress = jest.fn();
+  const {failures} = await app.importPhotos(
+    {menuId, stage: 'after'},
+    onProgress,
+  );
+  expect(failures).toMatchObject(
+    [2, 3, 4].map(position => ({
+      position,
+      error: {messageKey: 'photos.errors.unreadable'},
+    })),
+  );
+  expect(await photos()).toMatchObject([{imported: true}, {imported: true}]);
+  expect(onProgress).toHaveBeenLastCalledWith({done: 5, total: 5});
+});
+
+test('a job takes 20 menus and 300 photos, and no more', async () => {
+  await shoot(app, menuId);
+  const [photo] = await photos();
+  const more = Array.from({length: 298}, (_, n) => ({
+    ...photo,
+    id: `p${n}`,
+    fileUri: `media/${n}.jpg`,
+  }));
+  await app.write(db =>
+    require('../../src/database/rows').insertRows(db, 'photos', more),
+  );
+  await shoot(app, menuId);
+  await failsWith(shoot(app, menuId), 'photos.errors.limit');
+  await failsWith(
+    app.importPhotos({menuId, stage: 'after'}),
+    'photos.errors.limit',
+  );
+
+  for (let count = 1; count < 20; count++) {
+    await app.addMenu(jobId, {name: `Menu ${count}`});
+  }
+  await failsWith(app.addMenu(jobId, {name: 'One more'}), 'menus.errors.limit');
+});
+
+test('photos and menus can be reordered and moved', async () => {
+  const [first, second, third] = [
+    await shoot(app, menuId),
+    await shoot(app, menuId),
+    await shoot(app, menuId),
+  ];
+  const wheels = await app.addMenu(jobId, {name: 'Wheels'});
+  await app.shiftPhoto(third, -1);
+  await app.shiftPhoto(first, -1);
+  expect((await photos()).map(photo => photo.id)).toEqual([
+    first,
+    third,
+    second,
+  ]);
+
+  await app.refilePhoto(first, {menuId: wheels});
+  await app.moveMenu(wheels, 0);
+  expect(await menus()).toMatchObject([
+    {id: wheels, photos: [{id: first}]},
+    {photos: [{id: third}, {id: second}]},
+  ]);
+});
+
+test('a shot into a menu that was just deleted leaves no file', async () => {
+  const shot = shoot(app, menuId);
+  await app.deleteMenu(menuId);
+  await failsWith(shot, 'common.errors.gone');
+  expect(await strayFiles(app)).toEqual([]);
+});
+
+test('thumbnails are remade when the cache is emptied, and survive a moved document folder', async () => {
+  await shoot(app, menuId, 'before', {width: 2000, height: 1000});
+  await app.copiesPrepared();
+  app = await launchApp({moveDocuments: true});
+  fs.rmSync(`${phone.folders.cache}/copies`, {recursive: true, force: true});
+  const path = await app.imageCopy('thumbnail', (await photos())[0].fileUri);
+  expect(await global.host.sharp(path).metadata()).toMatchObject({
+    width: 360,
+    height: 180,
+  });
+});

@@ -1,0 +1,100 @@
+import {phone} from '../fakes/phone';
+import {failsWith, launchApp} from '../support/app';
+
+let app;
+beforeEach(async () => (app = await launchApp()));
+
+const isPro = async () => (await app.loadBusiness()).isPro;
+const entitlement = () =>
+  app.read(require('../../src/database/profile').readEntitlement);
+
+test('a success writes the entitlement, and being offline never removes it', async () => {
+  expect(await app.PurchaseService.buy()).toBe('success');
+  const text = expect.any(String);
+  expect(await entitlement()).toEqual({
+    isPro: true,
+    purchaseId: text,
+    purchasedAt: text,
+    verifiedAt: text,
+  });
+  phone.setOffline(true);
+  app = await launchApp();
+  await failsWith(app.PurchaseService.restore(), 'upgrade.errors.network');
+  expect(await isPro()).toBe(true);
+});
+
+test.each(['cancelled', 'error'])(
+  'the outcome %s leaves the tier as it was',
+  async outcome => {
+    global.purchaseScript.outcome = outcome;
+    expect([await app.PurchaseService.buy(), await isPro()]).toEqual([
+      outcome,
+      false,
+    ]);
+  },
+);
+
+test('offline, buying needs a network', async () => {
+  phone.setOffline(true);
+  await failsWith(app.PurchaseService.buy(), 'upgrade.errors.network');
+  expect(await isPro()).toBe(false);
+});
+
+test('a slow store times out, and its late success is still honoured', async () => {
+  jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate']});
+  global.purchaseScript.delayMs = 90_000;
+  const refused = failsWith(
+    app.PurchaseService.buy(),
+    'upgrade.errors.network',
+  );
+  const granted = new Promise(
+    require('../../src/services/changes').onRecordsChanged,
+  );
+  await jest.advanceTimersByTimeAsync(61_000);
+  await refused;
+  expect(await isPro()).toBe(false);
+  await jest.advanceTimersByTimeAsync(30_000);
+  await granted;
+  jest.useRealTimers();
+  expect(await isPro()).toBe(true);
+});
+
+test('Restore purchase brings Pro back after a fresh start, if it was bought', async () => {
+  expect(await app.PurchaseService.restore()).toBeNull();
+  await app.PurchaseService.buy();
+  await app.setDataAside();
+  expect(await isPro()).toBe(false);
+  await app.PurchaseService.restore();
+  expect(await isPro()).toBe(true);
+});
+
+test('a release says that purchases are unavailable, and never grants Pro', async () => {
+  global.__DEV__ = false;
+  try {
+    app = await launchApp();
+    for (const call of ['getProduct', 'buy', 'restore']) {
+      await failsWith(
+        app.PurchaseService[call](),
+        'upgrade.errors.unavailable',
+      );
+    }
+    expect(await isPro()).toBe(false);
+  } finally {
+    global.__DEV__ = true;
+  }
+});
+
+test('the logo is locked without Pro, and stays a PNG', async () => {
+  await failsWith(app.chooseLogo(), 'settings.logo.locked');
+  await app.PurchaseService.buy();
+  phone.nextPick([
+    await phone.picture({width: 1200, height: 400, format: 'png'}),
+  ]);
+  await app.chooseLogo();
+  const {profile} = await app.loadBusiness();
+  expect(
+    await global.host.sharp(app.dataPath(profile.logoUri)).metadata(),
+  ).toMatchObject({format: 'png', width: 600});
+  await app.removeLogo();
+  expect(await app.listStoredFiles()).toEqual([]);
+});
