@@ -99,6 +99,6 @@ module.exports = {
       env: {node: true},
       rules: {'no-console': 'off'},
     },
-    {files: ['__tests__/**', 'jest.*.js'], env: {jest: true}},
+    {files: ['__tests__/**', 'jest.*.js', '*.bench.js'], env: {jest: true}},
   ],
 };

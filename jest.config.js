@@ -40,6 +40,7 @@ function phoneProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: Math.min(4, require('os').availableParallelism()),
   testTimeout: 60_000,
   projects: [
     {

@@ -20,6 +20,13 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     return (await this.printers.get(allowFiles)).print(html, paper);
   }
 
+  async closePrinters() {
+    for (const printer of this.printers.values()) {
+      await (await printer).close();
+    }
+    this.printers.clear();
+  }
+
   async setup() {
     await super.setup();
     sqlJs ??= await require('sql.js')();
@@ -29,14 +36,13 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
       sqlJs,
       sharp: (...input) => require('sharp')(...input),
       print: this.print.bind(this),
+      closePrinters: this.closePrinters.bind(this),
       nextTurn: () => new Promise(setImmediate),
     };
   }
 
   async teardown() {
-    for (const printer of this.printers.values()) {
-      await (await printer).close();
-    }
+    await this.closePrinters();
     fs.rmSync(this.folder, {recursive: true, force: true});
     await super.teardown();
   }

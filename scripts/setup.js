@@ -7,6 +7,8 @@ const {findChromium} = require('./print/findChromium');
 
 const ROOT = path.resolve(__dirname, '..');
 const STAMP = path.join(ROOT, 'node_modules/.installed-from');
+const PHOTOGRAPHS =
+  process.env.BENCH_PHOTOS ?? '/usr/share/backgrounds/mate/nature';
 const QUIET_EXPO = {EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'};
 
 const succeeds = (command, ...args) =>
@@ -31,6 +33,11 @@ const PROGRAMS = {
   fonts: {
     isPresent: () => areInstalled(FONTS),
     packages: FONTS,
+  },
+  photographs: {
+    isPresent: () => fs.existsSync(PHOTOGRAPHS),
+    packages: ['mate-backgrounds'],
+    advice: 'Set BENCH_PHOTOS to a folder of JPEG photographs.',
   },
   poppler: {
     isPresent: () => succeeds('pdfinfo', '-v'),
@@ -99,4 +106,4 @@ function ensurePrograms(names) {
   }
 }
 
-module.exports = {ROOT, run, ensurePackages, ensurePrograms};
+module.exports = {ROOT, PHOTOGRAPHS, run, ensurePackages, ensurePrograms};

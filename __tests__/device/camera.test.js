@@ -39,9 +39,9 @@ describe('useCameraAccess', () => {
 describe('CameraPreview', () => {
   async function show(camera) {
     phone.setCamera({permission: 'authorized', ...camera});
-    const props = {ref: createRef(), onReady: jest.fn()};
+    const props = {ref: createRef(), onReadyChange: jest.fn()};
     const {rerender} = render(<CameraPreview {...props} active />);
-    await waitFor(() => expect(props.onReady).toHaveBeenCalled());
+    await waitFor(() => expect(props.onReadyChange).toHaveBeenCalledWith(true));
     return {
       capture: () => props.ref.current.capture(),
       deactivate: () => rerender(<CameraPreview {...props} active={false} />),

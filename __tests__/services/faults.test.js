@@ -58,7 +58,6 @@ function snapshotPhone() {
   );
   const contents = files.map(path => [path, fs.readFileSync(path)]);
   return () => {
-    phone.relaunch();
     folders.forEach(folder =>
       fs
         .readdirSync(folder)
@@ -68,8 +67,7 @@ function snapshotPhone() {
   };
 }
 
-async function outcomeAfterRelaunch() {
-  const app = await launchApp();
+async function outcomeOf(app) {
   expect(app.state).toBe('ready');
   expect(await strayFiles(app)).toEqual([]);
   const backup = await app.latestBackup();
@@ -97,9 +95,11 @@ test.each(Object.keys(CHANGES))(
   async name => {
     const given = await prepare();
     const rewind = snapshotPhone();
+    let app = await launchApp();
     const attempt = async arm => {
+      await app.closeDatabase();
       rewind();
-      const app = await launchApp();
+
       phone.steps.length = 0;
       const death = arm();
       const ending = CHANGES[name](app, given).then(
@@ -111,10 +111,11 @@ test.each(Object.keys(CHANGES))(
         ...(death instanceof Promise ? [death] : []),
       ]);
       const steps = phone.steps.length;
-      return {end, steps, outcome: await outcomeAfterRelaunch()};
+      app = await launchApp();
+      return {end, steps, outcome: await outcomeOf(app)};
     };
 
-    const before = await outcomeAfterRelaunch();
+    const before = await outcomeOf(app);
     const {outcome: after, steps} = await attempt(() => {});
     expect(after).not.toBe(before);
     expect(after).not.toContain('"lost"');

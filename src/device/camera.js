@@ -48,10 +48,10 @@ function watchAppState(onChange) {
 const isInForeground = () => AppState.currentState !== 'background';
 
 /**
- * The live preview. Once `onReady` has fired, `ref.current.capture()` resolves to
- * a temporary JPEG's path. Unmounting rejects the captures still under way.
+ * The live preview. While `onReadyChange` last said true, `ref.current.capture()`
+ * resolves to a temporary JPEG's path. Unmounting rejects the captures still under way.
  */
-export function CameraPreview({ref, active, onReady, onError, style}) {
+export function CameraPreview({ref, active, onReadyChange, onError, style}) {
   const photoOutput = usePhotoOutput({containerFormat: 'jpeg'});
   const inForeground = useSyncExternalStore(watchAppState, isInForeground);
   const [inTurn] = useState(() => pLimit(1));
@@ -85,7 +85,8 @@ export function CameraPreview({ref, active, onReady, onError, style}) {
       resizeMode="contain"
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
-      onStarted={onReady}
+      onStarted={() => onReadyChange(true)}
+      onStopped={() => onReadyChange(false)}
       onError={onError}
       style={style}
     />

@@ -47,7 +47,7 @@ export function useCameraAccess() {
   return access;
 }
 
-export function CameraPreview({ref, active, onReady, onError, style}) {
+export function CameraPreview({ref, active, onReadyChange, onError, style}) {
   const video = useRef(null);
   const reportError = useEffectEvent(onError);
 
@@ -59,7 +59,10 @@ export function CameraPreview({ref, active, onReady, onError, style}) {
         stream => (element.srcObject = stream),
         error => reportError(error),
       );
-      return () => opening.then(stop, () => {});
+      return () => {
+        element.srcObject = null;
+        opening.then(stop, () => {});
+      };
     }
   }, [active]);
 
@@ -82,7 +85,8 @@ export function CameraPreview({ref, active, onReady, onError, style}) {
         autoPlay
         muted
         playsInline
-        onPlaying={onReady}
+        onPlaying={() => onReadyChange(true)}
+        onEmptied={() => onReadyChange(false)}
         style={FILL}
       />
     </View>

@@ -1,5 +1,6 @@
 // Shots that are still saving. They outlive the camera screen.
 import {create} from 'zustand';
+import {AppError} from '../rules/AppError';
 import {savePhoto} from '../services/newPhotos';
 import {showError} from '../shared/components/Toast';
 
@@ -14,7 +15,10 @@ export const useShotsSaving = jobId =>
 /** @param {Promise<string>} capture */
 export function queueShot(capture, {jobId, menuId, stage}) {
   count(jobId, 1);
-  savePhoto(capture, {menuId, stage})
+  const shot = capture.catch(error => {
+    throw new AppError('photos.errors.capture', {}, error);
+  });
+  savePhoto(shot, {menuId, stage})
     .catch(showError)
     .finally(() => count(jobId, -1));
 }

@@ -39,7 +39,6 @@ export default function Segments({
           ? {
               role: 'tab',
               'aria-selected': isChosen,
-              'aria-label': `${option.label} ${option.count}`,
             }
           : {role: 'radio', 'aria-checked': isChosen};
         return (

@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {displayUri} from '../../../services/imageCopies';
 import Tappable from '../../../shared/components/Tappable';
 import {useColors} from '../../../shared/context/ThemeContext';
@@ -36,15 +36,17 @@ export default function Page({
   const sheet = plan.sheets[page - 1];
   const imageUris = useImageUris(sheet, photoKind);
   return (
-    <Tappable
-      aria-label={label}
-      onPress={onPress}
-      style={[s.edge, {borderColor: colors.outline}]}>
+    <View style={[s.edge, {borderColor: colors.outline}]}>
       <SheetPreview
         {...{sheet, plan, imageUris, signatureXml}}
         width={width - 2}
       />
-    </Tappable>
+      <Tappable
+        aria-label={label}
+        onPress={onPress}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 

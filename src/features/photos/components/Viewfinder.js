@@ -65,7 +65,7 @@ export default function Viewfinder({
       <CameraPreview
         ref={camera}
         active={useIsFocused()}
-        onReady={() => setIsReady(true)}
+        onReadyChange={setIsReady}
         onError={onError}
         style={s.preview}
       />

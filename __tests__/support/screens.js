@@ -1,0 +1,35 @@
+// The whole app on the fake phone, worked through its screens.
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {phone} from '../fakes/phone';
+
+const PATIENCE = {timeout: 30_000, interval: 20};
+
+export const see = text => screen.findByText(text, {}, PATIENCE);
+export const find = (role, name) =>
+  screen.findByRole(role, {name, disabled: false}, PATIENCE);
+
+/** It doesn't wait for the handler, which may itself be waiting for the next tap. */
+export async function tap(name, role = 'button') {
+  fireEvent.press(await find(role, name));
+}
+
+export async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
+  await act(async () => {});
+}
+
+export async function until(isDone) {
+  while (!isDone()) {
+    await act(
+      () => new Promise(resolve => setTimeout(resolve, PATIENCE.interval)),
+    );
+  }
+}
+
+export function openApp(options) {
+  // The app runs by itself between a test's steps, as it does on a phone.
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+  phone.relaunch(options);
+  const App = require('../../App').default;
+  return render(<App />);
+}

@@ -1,0 +1,96 @@
+const fs = require('fs');
+const steps = require('./support/steps');
+const {test, expect} = require('./support/test');
+
+const earlierExports = app => app.page.getByTestId('earlier-export');
+
+test.beforeEach(async ({app}) => {
+  await steps.loadSample(app);
+  await steps.setCompany(app);
+  await app.tap(app.cards());
+});
+
+test('a failed or cancelled print leaves no record, and a double tap makes one PDF', async ({
+  app,
+  page,
+}) => {
+  await steps.openExport(app, 'detail');
+  await page.route('**/print*', route => route.fulfill({status: 500}), {
+    times: 1,
+  });
+  await app.tap('export.generate');
+  await app.see('export.errors.print');
+
+  const held = new Promise(resolve =>
+    page.route('**/print*', resolve, {times: 1}),
+  );
+  await app.tap('Try again');
+  const route = await held;
+  await app.tap('Cancel');
+  await Promise.all([page.waitForResponse('**/print*'), route.continue()]);
+  await expect(earlierExports(app)).toHaveCount(0);
+
+  await app.download(() =>
+    app
+      .button('export.generate')
+      .evaluate(button => [button.click(), button.click()]),
+  );
+  await expect(earlierExports(app)).toHaveCount(1);
+  expect(await app.files('/documents/data/exports/')).toHaveLength(1);
+
+  await app.tap('Done');
+  await app.tap(app.row('Export PDF'));
+  await expect(app.control('radio', 'Detail')).toBeChecked();
+});
+
+test('an earlier export is shared again, marked after a change, remade clean with Pro and deleted', async ({
+  app,
+}) => {
+  await app.tap('Hand over');
+  const first = await app.downloadPdf(() => steps.sign(app));
+  await app.tap('Done');
+  const again = await app.download(() => app.tap('Share the warranty'));
+  expect(fs.readFileSync(again.path).equals(fs.readFileSync(first.path))).toBe(
+    true,
+  );
+
+  await app.tap(app.row('Toyota RAV4'));
+  await steps.fillJob(app, {vin: 'JTM123'});
+  await app.tap('Save');
+  await expect(app.button('Sign again')).toBeVisible();
+  await app.tap(app.row('Export PDF'));
+  await expect(earlierExports(app)).toContainText('The job has changed since');
+  await app.see('Changed since signing: Vehicle and customer.');
+
+  await app.tap('export.removeWatermark');
+  await app.tap('Buy Pro');
+  await app.tap('Done');
+  await app.tap('Make a clean copy');
+  await app.answer('Sign again');
+  await app.see('JTM123');
+  await steps.sign(app);
+  const clean = await app.downloadPdf(() => app.tap('Make a clean copy'));
+  expect(clean.watermarks).not.toContain(true);
+  expect(steps.signatureCurves(clean)).toBeGreaterThan(10);
+
+  await app.tap(app.button('Delete this PDF').last());
+  await app.answer('Delete');
+  await expect(earlierExports(app)).toHaveText([/No watermark/]);
+});
+
+test('Settings switch the language and paper of the app and its PDFs', async ({
+  app,
+}) => {
+  await app.backTo('Jobs');
+  await app.tap('Settings');
+  await app.tap(app.control('radio', 'US Letter'));
+  await app.tap(app.control('radio', '日本語'));
+  await app.seeScreen('設定');
+  await app.page.reload();
+  await app.tap(app.cards());
+  await app.tap(app.row('PDF出力'));
+  await app.tap(app.control('radio', 'シンプル'));
+  const pdf = await app.downloadPdf(() => app.tap('PDFを作成して共有'));
+  expect(pdf.pageSize).toEqual({width: 612, height: 792});
+  expect(pdf.pages[0]).toContain('施工報告書');
+});

@@ -1,0 +1,148 @@
+// The app as a user works it. Controls are found by role and by their text in the locales.
+const {expect} = require('@playwright/test');
+const {createInstance} = require('i18next');
+const {readPdf} = require('../../__tests__/support/pdf');
+
+const LOCALES = '../../src/shared/i18n/locales';
+
+function translator(language) {
+  const i18n = createInstance();
+  i18n.init({
+    lng: language,
+    resources: {
+      [language]: {translation: require(`${LOCALES}/${language}`).default},
+    },
+    initAsync: false,
+    interpolation: {escapeValue: false},
+  });
+  // Text that is no key stands for itself.
+  return (key, params) =>
+    i18n.exists(key, params) ? i18n.t(key, params) : key;
+}
+
+class App {
+  taps = 0;
+
+  constructor(page, url, language) {
+    Object.assign(this, {page, url, t: translator(language)});
+  }
+
+  async open() {
+    await this.page.goto(this.url);
+    await this.seeScreen('jobs.title');
+  }
+
+  control(role, name, params) {
+    const options =
+      name instanceof RegExp
+        ? {name}
+        : {name: this.t(name, params), exact: true};
+    return this.page.getByRole(role, options);
+  }
+
+  button = (name, params) => this.control('button', name, params);
+
+  /** A row or card, by part of its text. */
+  row = name =>
+    this.page
+      .getByRole('button')
+      .filter({has: this.page.getByText(this.t(name), {exact: true})});
+
+  field = name =>
+    this.page.getByLabel(this.t(name), {exact: true}).filter({visible: true});
+
+  tab = stage =>
+    this.page.getByRole('tab', {name: this.t(`common.stages.${stage}`)});
+
+  text(key, params) {
+    return this.page
+      .getByText(key instanceof RegExp ? key : this.t(key, params))
+      .filter({visible: true});
+  }
+
+  cards = () => this.page.getByTestId('job-card').filter({visible: true});
+
+  async tap(target, params) {
+    this.taps += 1;
+    await (
+      typeof target === 'string' ? this.button(target, params) : target
+    ).click();
+  }
+
+  async fill(values) {
+    for (const [name, value] of Object.entries(values)) {
+      await this.field(name).fill(value);
+    }
+  }
+
+  see = (key, params) => expect(this.text(key, params).first()).toBeVisible();
+
+  seeScreen = title =>
+    expect(this.control('heading', title).first()).toBeVisible();
+
+  answer = name =>
+    this.tap(
+      this.page
+        .getByRole('dialog')
+        .getByRole('button', {name: this.t(name), exact: true}),
+    );
+
+  async backTo(title) {
+    const heading = this.page.getByRole('heading').first();
+    while ((await heading.textContent()) !== this.t(title)) {
+      await this.tap('common.back');
+    }
+  }
+
+  async chooseFiles(target, files) {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.tap(target),
+    ]);
+    await chooser.setFiles(files);
+  }
+
+  /** Resolves to the file that `action` shares. */
+  async download(action) {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download', {timeout: 120_000}),
+      action(),
+    ]);
+    return {name: download.suggestedFilename(), path: await download.path()};
+  }
+
+  async downloadPdf(action = () => this.tap('export.generate')) {
+    const file = await this.download(action);
+    return {...file, ...readPdf(file.path)};
+  }
+
+  /** The stored files below a folder, as `{path}`, with their `bytes` in base64 if asked for. */
+  files(folder = '/documents/data/', {withBytes} = {}) {
+    return this.page.evaluate(
+      async ([prefix, read]) => {
+        const done = request =>
+          new Promise(
+            resolve => (request.onsuccess = () => resolve(request.result)),
+          );
+        const store = (await done(indexedDB.open('files')))
+          .transaction('files')
+          .objectStore('files');
+        const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+        const [paths, blobs] = await Promise.all(
+          [store.getAllKeys(range), store.getAll(range)].map(done),
+        );
+        const bytesOf = async blob =>
+          new Uint8Array(await blob.arrayBuffer()).toBase64();
+        return Promise.all(
+          paths.map(async (path, index) => ({
+            path,
+            bytes: read && (await bytesOf(blobs[index])),
+          })),
+        );
+      },
+      [folder, withBytes],
+    );
+  }
+}
+
+module.exports = {App};
