@@ -29,12 +29,12 @@ test('a job goes from the form to a shared warranty, and through a backup', asyn
   await tap('Take photo');
   await see('Before: 1 saved');
   await tap('Done');
-  await tap(/^0 ?After/, 'tab');
+  await tap('After', 'tab');
   phone.nextPick([
     await phone.picture({width: 3000, height: 2000, orientation: 6}),
   ]);
   await tap('Import from library');
-  await find('tab', /^1 ?After/);
+  await find('button', 'After photo 1');
 
   screen.unmount();
   openApp({moveDocuments: true});
