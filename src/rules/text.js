@@ -1,7 +1,6 @@
 // NUL would end the text in SQLite, and the rest print as boxes or as nothing.
 const UNPRINTABLE =
   // eslint-disable-next-line no-control-regex
-
   /[\u0000-\u0008\u000e-\u001f\u007f\u200b\ufeff\ud800-\udfff]/gu;
 const LINE_ENDS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 
