@@ -145,3 +145,22 @@ test('thumbnails are remade when the cache is emptied, and survive a moved docum
     height: 180,
   });
 });
+
+test('no copy outlives its photo, however the delete and the copy overlap', async () => {
+  const turns = async count => {
+    for (let turn = 0; turn < count; turn++) {
+      await global.host.nextTurn();
+    }
+  };
+  for (let lead = -24; lead <= 24; lead++) {
+    const photoId = await shoot(app, menuId, 'before', {width: 8, height: 8});
+    await app.copiesPrepared();
+    const [{fileUri}] = await photos();
+    fs.rmSync(`${phone.folders.cache}/copies`, {recursive: true});
+    await Promise.all([
+      turns(lead).then(() => app.displayUri('thumbnail', fileUri)),
+      turns(-lead).then(() => app.deletePhoto(photoId)),
+    ]);
+    expect([lead, await strayFiles(app)]).toEqual([lead, []]);
+  }
+});

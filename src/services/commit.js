@@ -8,7 +8,7 @@ import {movePath, removePath} from '../device/files';
 import {AppError} from '../rules/AppError';
 import {announceChange} from './changes';
 import {dataPath} from './dataFolder';
-import {removeCopies} from './imageCopies';
+import {removeWithCopies} from './imageCopies';
 import {blameFullDisk} from './space';
 
 /** Runs a task while no other changes records or stored files. */
@@ -20,8 +20,7 @@ export async function removeUnnamedFiles(fileUris) {
     return;
   }
   for (const fileUri of await read(db => unnamedAmong(db, fileUris))) {
-    await removeCopies(fileUri);
-    await removePath(dataPath(fileUri));
+    await removeWithCopies(fileUri);
   }
 }
 

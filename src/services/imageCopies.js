@@ -12,37 +12,32 @@ import {IMAGE_SIZES} from '../rules/imageSizes';
 import {dataPath} from './dataFolder';
 
 const KINDS = ['thumbnail', 'print'];
-const underWay = new Map();
 // One at a time, so that a new shot never waits behind more than one of these.
 const inBackground = pLimit(1);
+const lastWork = new Map();
 
 const copyPath = (kind, fileUri) =>
   cachePath(`copies/${kind}-${fileUri.split('/').pop()}`);
 
-async function findOrMake(kind, fileUri) {
-  const path = copyPath(kind, fileUri);
-  if (!(await exists(path))) {
-    const copy = await resizeImage(dataPath(fileUri), IMAGE_SIZES[kind]);
-    await movePath(copy.path, path);
-    // The photo may have been deleted meanwhile, and its copy must not outlive it.
-    if (!(await exists(dataPath(fileUri)))) {
-      await removePath(path);
-    }
-  }
-  return path;
+/** Work on one file takes turns, so that no copy is made twice or outlives its photo. */
+function inTurn(fileUri, task) {
+  const work = Promise.resolve(lastWork.get(fileUri)).then(task, task);
+  lastWork.set(fileUri, work);
+  return work.finally(
+    () => lastWork.get(fileUri) === work && lastWork.delete(fileUri),
+  );
 }
 
 /** The path of a photo's 'thumbnail' or 'print' copy. */
 export function imageCopy(kind, fileUri) {
-  const key = `${kind} ${fileUri}`;
-  if (!underWay.has(key)) {
-    const making = findOrMake(kind, fileUri);
-    underWay.set(
-      key,
-      making.finally(() => underWay.delete(key)),
-    );
-  }
-  return underWay.get(key);
+  return inTurn(fileUri, async () => {
+    const path = copyPath(kind, fileUri);
+    if (!(await exists(path))) {
+      const copy = await resizeImage(dataPath(fileUri), IMAGE_SIZES[kind]);
+      await movePath(copy.path, path);
+    }
+    return path;
+  });
 }
 
 /** A uri for `<Image>` of a copy or of the 'stored' file; null if the file is lost. */
@@ -61,8 +56,12 @@ export function prepareCopies(fileUri) {
 
 export const copiesPrepared = () => inBackground(() => {});
 
-export async function removeCopies(fileUri) {
-  for (const kind of KINDS) {
-    await removePath(copyPath(kind, fileUri));
-  }
+/** The file goes last: if this is cut short, the sweep still finds it. */
+export function removeWithCopies(fileUri) {
+  return inTurn(fileUri, async () => {
+    for (const kind of KINDS) {
+      await removePath(copyPath(kind, fileUri));
+    }
+    await removePath(dataPath(fileUri));
+  });
 }
