@@ -9,6 +9,17 @@
     <link rel="icon" href="data:," />
     <title>Coating Report</title>
     <style>
+      /* For the Export preview. On a phone, the native projects register these. */
+      @font-face {
+        font-family: NotoSansJP-Regular;
+        font-display: swap;
+        src: url(/fonts/NotoSansJP-Regular.ttf);
+      }
+      @font-face {
+        font-family: NotoSansJP-Bold;
+        font-display: swap;
+        src: url(/fonts/NotoSansJP-Bold.ttf);
+      }
       html,
       body,
       #root {

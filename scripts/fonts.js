@@ -1,4 +1,4 @@
-// Remakes the bundled fonts and their width table from Noto Sans JP.
+// Remakes the bundled fonts and their tables from Noto Sans JP.
 const fs = require('fs');
 const path = require('path');
 const fontkit = require('fontkit');
@@ -12,7 +12,7 @@ const WEIGHTS = {regular: '400Regular', bold: '700Bold'};
 
 // A character that shares its glyph with a commoner one stays out, or the common one
 // is copied and searched wrongly: the Kangxi radicals (車), U+2027 (・), U+2012 (–).
-const RANGES = [
+const LATIN_RANGES = [
   [0x20, 0x7e], // ASCII
   [0xa0, 0xac], // Latin signs, up to the soft hyphen
   [0xae, 0x24f], // Latin with its accents
@@ -23,19 +23,26 @@ const RANGES = [
   [0x2122, 0x2122], // Trade mark
   [0x2212, 0x2212], // Minus, typed in plates
   [0x2713, 0x2713], // Tick
+  [0x3000, 0x3000], // The wide space that the templates put between facts
+];
+const JAPANESE_RANGES = [
   [0x301c, 0x301c], // Wave dash
   [0xff01, 0xff9f], // Full-width ASCII, half-width katakana
 ];
-const NAME_KANJI = '𠮷𠮟𡈽';
+// Beyond JIS level 1, but everyday in names or in this trade.
+const EVERYDAY_KANJI =
+  '𠮷𠮟𡈽髙﨑德澤濱濵邊邉齋齊廣國眞惠榮櫻條萬實壽藏與嶌渕籔萠翔莉颯凛凜茉遙絆澪撥埃疵輌輛';
 
 const between = (first, last) =>
   Array.from({length: last - first + 1}, (_, index) => first + index);
 
-/** Windows' Shift JIS: JIS X 0208, and the extensions with ①, ㈱, 髙 and 﨑. */
-function japaneseCharacters() {
+const inRanges = ranges =>
+  String.fromCodePoint(...ranges.flatMap(range => between(...range)));
+
+/** The characters of Windows' Shift JIS, by their first byte. */
+function shiftJis(firstLead, lastLead) {
   const decoder = new TextDecoder('shift_jis');
-  const leads = [...between(0x81, 0x9f), ...between(0xe0, 0xfc)];
-  return leads
+  return between(firstLead, lastLead)
     .flatMap(lead =>
       between(0x40, 0xfc).map(trail =>
         decoder.decode(Uint8Array.of(lead, trail)),
@@ -44,6 +51,13 @@ function japaneseCharacters() {
     .join('')
     .replace(/[\p{Cc}\ufffd]/gu, '');
 }
+
+const LATIN = inRanges(LATIN_RANGES);
+// Kana, signs such as ① and ㈱, and the kanji of JIS level 1.
+const COMMON =
+  LATIN + inRanges(JAPANESE_RANGES) + shiftJis(0x81, 0x98) + EVERYDAY_KANJI;
+const FULL = COMMON + shiftJis(0x99, 0x9f) + shiftJis(0xe0, 0xfc);
+const SMALLER_SUBSETS = {Latin: LATIN, Common: COMMON};
 
 /** The font's characters as one string for each advance, in thousandths of an em. */
 function charactersByWidth(font) {
@@ -60,36 +74,40 @@ function charactersByWidth(font) {
   return table;
 }
 
+function writeTable(name, table) {
+  const file = path.join(FONTS, `${name}.generated.json`);
+  fs.writeFileSync(file, `${JSON.stringify(table)}\n`);
+}
+
 async function main() {
-  const text =
-    String.fromCodePoint(...RANGES.flatMap(range => between(...range))) +
-    japaneseCharacters() +
-    NAME_KANJI;
   const widths = {};
   for (const [weight, name] of Object.entries(WEIGHTS)) {
     const source = fs.readFileSync(
       path.join(SOURCE, name, `NotoSansJP_${name}.ttf`),
     );
     // With no kerning or ligatures, a line is as wide as its advances everywhere.
-    const cut = targetFormat =>
+    const subset = (text, targetFormat) =>
       subsetFont(source, text, {
         targetFormat,
         keepFeatures: [],
         noHinting: true,
         preserveNameIds: [13, 14],
       });
-    const ttf = await cut('truetype');
+    const ttf = await subset(FULL, 'truetype');
     const font = fontkit.create(ttf);
     // iOS finds a font by its PostScript name, and Android by its file's.
     const file = path.join(FONTS, font.postscriptName);
     fs.writeFileSync(`${file}.ttf`, ttf);
-    fs.writeFileSync(`${file}.woff2`, await cut('woff2'));
+    for (const [size, text] of Object.entries({
+      ...SMALLER_SUBSETS,
+      Full: FULL,
+    })) {
+      fs.writeFileSync(`${file}-${size}.woff2`, await subset(text, 'woff2'));
+    }
     widths[weight] = charactersByWidth(font);
   }
-  fs.writeFileSync(
-    path.join(FONTS, 'widths.generated.json'),
-    `${JSON.stringify(widths)}\n`,
-  );
+  writeTable('widths', widths);
+  writeTable('subsets', SMALLER_SUBSETS);
   fs.copyFileSync(
     path.join(SOURCE, 'LICENSE_FONT'),
     path.join(FONTS, 'OFL.txt'),

@@ -9,7 +9,7 @@ import {
   hasWebKit,
   printWithWebKit,
 } from '../../scripts/print/webkit';
-import {fonts, inlinedHtml} from '../../scripts/render/inlinedHtml';
+import {fontsFor, inlinedHtml} from '../../scripts/render/inlinedHtml';
 import {renderHtml} from '../../src/report/renderHtml';
 import {PAPER_POINTS} from '../../src/rules/paper';
 import {signatureSvg} from '../../src/rules/signatureImage';
@@ -142,7 +142,7 @@ describe('photos as files, as on Android', () => {
 
   async function printed(options) {
     const printer = await openPrinter(options);
-    const html = renderHtml(report, {imageUrls, fonts});
+    const html = renderHtml(report, {imageUrls, fonts: fontsFor(report)});
     const bytes = await printer.print(html, 'a4').finally(printer.close);
     return readPdf(saved('files.pdf', bytes));
   }

@@ -1,4 +1,4 @@
-import {fonts} from '../../scripts/render/inlinedHtml';
+import {fontsFor} from '../../scripts/render/inlinedHtml';
 import {renderHtml} from '../../src/report/renderHtml';
 import {atTheLimits, jobFile, menu, plan} from './jobs';
 
@@ -6,7 +6,7 @@ function htmlOf(report, urlOf) {
   const imageUrls = new Map(
     report.images.map(({fileUri}) => [fileUri, urlOf(fileUri)]),
   );
-  return renderHtml(report, {imageUrls, fonts});
+  return renderHtml(report, {imageUrls, fonts: fontsFor(report)});
 }
 
 test('typed markup and quotes in a path stay text', () => {
@@ -33,7 +33,7 @@ test('an image that is used again is inlined once', () => {
 test.each(['detail', 'warranty'])(
   '%s with 300 photos as files and the longest texts is under 5 MB',
   template => {
-    const {file, business} = atTheLimits('施工');
+    const {file, business} = atTheLimits('施工罅');
     const report = plan(file, {...business, template, isPro: true});
     const html = htmlOf(
       report,

@@ -1,27 +1,22 @@
 import fs from 'fs';
 import path from 'path';
-import {renderHtml} from '../../src/report/renderHtml';
+import {fontFiles} from '../../src/report/fontFiles';
+import {IMAGE_TYPES, renderHtml} from '../../src/report/renderHtml';
 
-const MEDIA_TYPES = {
-  photo: 'image/jpeg',
-  logo: 'image/png',
-  signature: 'image/svg+xml',
-};
+const FONTS = path.join(__dirname, '../../src/assets/fonts');
 
-function readFont(weight) {
-  const file = `../../src/assets/fonts/NotoSansJP-${weight}.woff2`;
-  return fs.readFileSync(path.join(__dirname, file), 'base64');
-}
-
-export const fonts = {regular: readFont('Regular'), bold: readFont('Bold')};
+export const fontsFor = plan =>
+  fontFiles(plan).map(name =>
+    fs.readFileSync(path.join(FONTS, name), 'base64'),
+  );
 
 /** The HTML as iOS is given it. `images` maps each fileUri to its bytes. */
 export function inlinedHtml(plan, images) {
   const imageUrls = new Map(
     plan.images.map(({kind, fileUri}) => [
       fileUri,
-      `data:${MEDIA_TYPES[kind]};base64,${images.get(fileUri).toString('base64')}`,
+      `data:${IMAGE_TYPES[kind]};base64,${images.get(fileUri).toString('base64')}`,
     ]),
   );
-  return renderHtml(plan, {imageUrls, fonts});
+  return renderHtml(plan, {imageUrls, fonts: fontsFor(plan)});
 }

@@ -1,5 +1,4 @@
 import {useEffect} from 'react';
-import {loadPreviewFonts} from '../device/fonts';
 import RecoveryScreen from '../features/settings/RecoveryScreen';
 import {tidyAfterLaunch} from '../services/startup';
 import {startApp, useBusinessStore} from '../store/businessStore';
@@ -12,7 +11,6 @@ export default function Launcher() {
   const records = useBusinessStore(state => state.records);
 
   useEffect(() => {
-    loadPreviewFonts();
     startApp();
   }, []);
 

@@ -1,6 +1,12 @@
 import escapeHtml from 'escape-html';
 import {COLORS, WATERMARK} from './style';
 
+export const IMAGE_TYPES = {
+  photo: 'image/jpeg',
+  logo: 'image/png',
+  signature: 'image/svg+xml',
+};
+
 const POLICY =
   "default-src 'none'; img-src data: file:; font-src data:; style-src 'unsafe-inline'";
 const BASE64_IMAGE = /^data:image\/[a-z+]+;base64,/;
@@ -73,10 +79,10 @@ function imageHtml(item, url, className) {
  * The HTML that prints a plan. Fonts and images stay separate strings until the one
  * join at the end, so that each is copied once.
  * @param {import('./planReport').Plan} plan
- * @param {{imageUrls: Map<string, string>, fonts: {regular, bold}}} resources
- *   A file: or data: URL for each of `plan.images`, and WOFF2 fonts in base64.
+ * @param {{imageUrls: Map<string, string>, fonts: string[]}} resources
+ *   A file: or data: URL for each of `plan.images`, and its `fontFiles` in base64.
  */
-export function renderHtml(plan, {imageUrls, fonts}) {
+export function renderHtml(plan, {imageUrls, fonts: [regular, bold]}) {
   const shared = sharedImageClasses(plan.sheets, imageUrls);
   const draw = {
     text: textHtml,
@@ -91,8 +97,8 @@ export function renderHtml(plan, {imageUrls, fonts}) {
     `<!DOCTYPE html><html lang="${plan.language}"><head><meta charset="utf-8">`,
     `<meta http-equiv="Content-Security-Policy" content="${POLICY}">`,
     `<title>${escapeHtml(plan.title)}</title><style>`,
-    fontFace(400, fonts.regular),
-    fontFace(700, fonts.bold),
+    fontFace(400, regular),
+    fontFace(700, bold),
     sheetRules(plan.size),
     Array.from(shared, ([fileUri, className]) => [
       `.${className}{content:url(`,

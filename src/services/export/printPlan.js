@@ -1,19 +1,15 @@
 // A plan becomes a PDF that has been checked.
 import {fileSize, readSlice} from '../../device/files';
-import {readPrintFonts} from '../../device/fonts';
+import {readFont} from '../../device/fonts';
 import {printHtml, printImageUrl} from '../../device/printer';
-import {renderHtml} from '../../report/renderHtml';
+import {fontFiles} from '../../report/fontFiles';
+import {IMAGE_TYPES, renderHtml} from '../../report/renderHtml';
 import {AppError} from '../../rules/AppError';
 import {discardTemporary} from '../commit';
 import {dataPath} from '../dataFolder';
 import {imageCopy} from '../imageCopies';
 import {markDamaged} from './source';
 
-const MIME_TYPES = {
-  photo: 'image/jpeg',
-  logo: 'image/png',
-  signature: 'image/svg+xml',
-};
 const TRAILER_BYTES = 32;
 // Enough to keep the native side busy, and few enough that Cancel stops soon.
 const IMAGES_AT_ONCE = 8;
@@ -32,7 +28,7 @@ async function printCopy(fileUri) {
 
 async function imageUrl({kind, fileUri}) {
   const path = kind === 'photo' ? await printCopy(fileUri) : dataPath(fileUri);
-  return [fileUri, await printImageUrl(path, MIME_TYPES[kind])];
+  return [fileUri, await printImageUrl(path, IMAGE_TYPES[kind])];
 }
 
 /** `onProgress(done, total)` may throw to stop the work. */
@@ -47,7 +43,7 @@ export async function planToHtml(plan, onProgress) {
     );
     entries.push(...(await Promise.all(next.map(imageUrl))));
   }
-  const fonts = await readPrintFonts();
+  const fonts = await Promise.all(fontFiles(plan).map(readFont));
   return renderHtml(plan, {imageUrls: new Map(entries), fonts});
 }
 
