@@ -143,6 +143,12 @@ test('menus are added from recent names, reordered by drag or arrows, and delete
 
   await app.tap('Reorder');
   const handles = page.getByTestId('drag-handle');
+  // The grid takes a drag once it has measured its items and placed them itself.
+  await page.waitForFunction(() =>
+    document
+      .querySelector('[data-testid=drag-handle]')
+      ?.closest('[style*="position: absolute"]'),
+  );
   await handles.first().hover();
   const [first, last] = [
     await handles.first().boundingBox(),

@@ -4,7 +4,7 @@ import {
   DOCUMENT_NUMBER,
   documentNumberFrom,
 } from '../../src/rules/documentNumber';
-import {searchEntries} from '../../src/rules/search';
+import {createSearch} from '../../src/rules/search';
 import {jobKeys} from '../../src/rules/searchKey';
 
 const SEEDED = {seed: 1234, numRuns: 300};
@@ -15,7 +15,7 @@ const entry = (
   numberKey = 'aa00aa00',
 ) => ({plate, numberKey, ...jobKeys({plate, model, customerName})});
 const platesFound = (entries, query) =>
-  searchEntries(entries, query).map(({plate}) => plate);
+  createSearch(entries)(query).map(({plate}) => plate);
 
 const SHINAGAWA = '品川 300 さ 12-34';
 const NERIMA = '練馬 500 す 12−34';

@@ -90,7 +90,9 @@ class App {
   async backTo(title) {
     const heading = this.page.getByRole('heading').first();
     while ((await heading.textContent()) !== this.t(title)) {
+      const leaving = await heading.elementHandle();
       await this.tap('common.back');
+      await leaving.waitForElementState('hidden');
     }
   }
 

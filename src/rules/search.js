@@ -41,53 +41,71 @@ function rankedMatches(entries, key) {
   return ranks.flat();
 }
 
-/** The models and names closest to a mistyped word. */
-function closestWords(entries, word) {
+/** Those of `words` that are closest to a mistyped one. */
+function closestWords(words, typed) {
   // Ruling out words that lack too many of the letters spares most of Fuse's work.
-  const letters = Array.from(word);
-  const needed = letters.length - Math.floor(letters.length * TYPO_SHARE);
-  const sharesLetters = key =>
-    letters.reduce((sum, letter) => sum + key.includes(letter), 0) >= needed;
-  const words = new Set();
-  entries.forEach(entry => words.add(entry.modelKey).add(entry.customerKey));
-  const results = new Fuse([...words].filter(sharesLetters), {
+  const letters = Array.from(typed);
+  const forgiven = Math.floor(letters.length * TYPO_SHARE);
+  const sharesLetters = word => {
+    let lacking = 0;
+    return letters.every(
+      letter => word.includes(letter) || ++lacking <= forgiven,
+    );
+  };
+  const results = new Fuse(words.filter(sharesLetters), {
     threshold: TYPO_SHARE,
     ignoreLocation: true,
     ignoreFieldNorm: true,
     includeScore: true,
     isCaseSensitive: true,
-  }).search(word);
+  }).search(typed);
   const best = results.filter(({score}) => score === results[0].score);
   return new Set(best.map(({item}) => item));
 }
 
-function matchTerm(entries, term) {
-  const literal = rankedMatches(entries, term);
-  if (literal.length > 0 || DIGIT.test(term) || term.length < SHORTEST_TYPO) {
-    return literal;
-  }
-  const words = closestWords(entries, term);
-  return entries.filter(
-    entry => words.has(entry.modelKey) || words.has(entry.customerKey),
-  );
-}
-
-/**
- * The entries that match, best first and otherwise in the order given: an exact
- * serial, then substrings, and failing those each word alone, with typos forgiven.
- */
-export function searchEntries(entries, query) {
-  const whole = rankedMatches(entries, searchKey(query));
-  if (whole.length > 0) {
-    return whole;
-  }
-  // A serial typed as "12 34" is one number, not two.
-  const terms = query
+/** A serial typed as "12 34" is one number, not two. */
+function termsOf(query) {
+  return query
     .replace(/(^|\s)([\d０-９]{2})\s+([\d０-９]{2})(?=\s|$)/, '$1$2$3')
     .split(/\s+/)
     .map(searchKey)
     .filter(Boolean);
-  const [first = [], ...others] = terms.map(term => matchTerm(entries, term));
-  const otherSets = others.map(matches => new Set(matches));
-  return first.filter(entry => otherSets.every(set => set.has(entry)));
+}
+
+/**
+ * Makes a function from a query to the entries that match, best first and otherwise in
+ * the order given: an exact serial, then substrings, and failing those each word alone,
+ * with typos forgiven.
+ */
+export function createSearch(entries) {
+  const words = [
+    ...new Set(entries.flatMap(entry => [entry.modelKey, entry.customerKey])),
+  ];
+
+  function typoMatches(term) {
+    if (DIGIT.test(term) || term.length < SHORTEST_TYPO) {
+      return [];
+    }
+    const closest = closestWords(words, term);
+    return entries.filter(
+      entry => closest.has(entry.modelKey) || closest.has(entry.customerKey),
+    );
+  }
+
+  function termMatches(term) {
+    const literal = rankedMatches(entries, term);
+    return literal.length > 0 ? literal : typoMatches(term);
+  }
+
+  return query => {
+    const terms = termsOf(query);
+    const whole =
+      terms.length > 1 ? rankedMatches(entries, terms.join('')) : [];
+    if (whole.length > 0) {
+      return whole;
+    }
+    const [first = entries, ...others] = terms.map(termMatches);
+    const otherSets = others.map(matches => new Set(matches));
+    return first.filter(entry => otherSets.every(set => set.has(entry)));
+  };
 }

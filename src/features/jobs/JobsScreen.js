@@ -1,63 +1,31 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
-import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {loadDraft, NEW_JOB_DRAFT} from '../../services/drafts';
-import {listJobs} from '../../services/jobList';
 import Button from '../../shared/components/Button';
 import IconButton from '../../shared/components/IconButton';
-import {Pending} from '../../shared/components/PendingScreen';
 import Screen, {contentStyle} from '../../shared/components/Screen';
+import {GUTTER} from '../../shared/constants/layout';
 import {useBusinessStore} from '../../store/businessStore';
 import {useLoaded} from '../../store/useLoaded';
-import JobCard from './components/JobCard';
 import JobCounter from './components/JobCounter';
-import JobFinder from './components/JobFinder';
-import {NoJobsYet, NothingFound} from './components/NoJobs';
+import JobFilters from './components/JobFilters';
+import JobList from './components/JobList';
+import {NoJobsYet} from './components/NoJobs';
+import SearchBox from './components/SearchBox';
 import UnfinishedJob from './components/UnfinishedJob';
 import {useNewJob} from './useNewJob';
-
-const EVERYTHING = {query: '', filter: 'all', limit: 20};
 
 export default function JobsScreen({navigation}) {
   const {t} = useTranslation();
   const hasJobs = useBusinessStore(state => state.jobCount > 0);
-  const [request, setRequest] = useState(EVERYTHING);
-  const jobs = useLoaded(listJobs, request);
-  const {data: typed} = useLoaded(loadDraft, NEW_JOB_DRAFT);
   const startJob = useNewJob();
-
-  const find = change =>
-    setRequest({...request, ...change, limit: EVERYTHING.limit});
-
-  // Doubling keeps the reading linear, however far the list is scrolled.
-  function showMore() {
-    if (jobs.data?.length === request.limit) {
-      setRequest({...request, limit: request.limit * 2});
-    }
-  }
-
-  const open = useCallback(
-    jobId => navigation.navigate('JobDetail', {jobId}),
-    [navigation],
+  const create = () => startJob();
+  const {data: typed} = useLoaded(loadDraft, NEW_JOB_DRAFT);
+  const unfinished = typed && (
+    <UnfinishedJob typed={typed} onContinue={create} />
   );
-  const renderCard = useCallback(
-    ({item}) => <JobCard {...item} onOpen={open} />,
-    [open],
-  );
-
-  function emptyState() {
-    if (!hasJobs) {
-      return <NoJobsYet onCreate={() => startJob()} />;
-    }
-    return jobs.data && !jobs.error ? (
-      <NothingFound {...request} onClear={() => setRequest(EVERYTHING)} />
-    ) : (
-      <Pending {...jobs} />
-    );
-  }
-
   return (
     <Screen
       large
@@ -74,32 +42,26 @@ export default function JobsScreen({navigation}) {
         </>
       }
       footer={
-        hasJobs && (
-          <Button
-            icon={Plus}
-            label={t('jobs.new')}
-            onPress={() => startJob()}
-          />
-        )
+        hasJobs && <Button icon={Plus} label={t('jobs.new')} onPress={create} />
       }>
-      {hasJobs && <JobFinder {...request} onChange={find} />}
-      <FlatList
-        data={jobs.error ? [] : jobs.data}
-        renderItem={renderCard}
-        initialNumToRender={6}
-        windowSize={5}
-        onEndReached={showMore}
-        onEndReachedThreshold={1}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={contentStyle}
-        ListHeaderComponent={
-          typed ? (
-            <UnfinishedJob typed={typed} onContinue={() => startJob()} />
-          ) : null
-        }
-        ListEmptyComponent={emptyState()}
-      />
+      {hasJobs ? (
+        <>
+          <View style={s.finder}>
+            <SearchBox />
+            <JobFilters />
+          </View>
+          <JobList header={unfinished} />
+        </>
+      ) : (
+        <ScrollView contentContainerStyle={contentStyle}>
+          {unfinished}
+          <NoJobsYet onCreate={create} />
+        </ScrollView>
+      )}
     </Screen>
   );
 }
+
+const s = StyleSheet.create({
+  finder: {gap: 4, paddingHorizontal: GUTTER, paddingTop: 4},
+});

@@ -16,19 +16,23 @@ import {errorMessage} from '../../shared/i18n/i18n';
  */
 export function useBackupWork({replaceData, warning}) {
   const {t} = useTranslation();
-  const [{progress, outcome}, setState] = useState({});
+  const [{progress, result}, setState] = useState({});
 
   const report = step => fraction =>
     setState({progress: {label: t(`backup.steps.${step}`), fraction}});
   const lostLine = count => (count > 0 ? [t('backup.lostFiles', {count})] : []);
 
-  function finish(done, lostFiles) {
-    const message = [t(`backup.${done}`), ...lostLine(lostFiles)].join('\n');
-    setState({outcome: {message, tone: lostFiles > 0 ? 'caution' : 'good'}});
-  }
+  const finish = (done, lostFiles) => setState({result: {done, lostFiles}});
+  const fail = error => setState({result: {error}});
 
-  const fail = error =>
-    setState({outcome: {message: errorMessage(error), tone: 'danger'}});
+  // Worded when it is drawn, because a restore can change the language.
+  function describe({done, lostFiles, error}) {
+    if (error) {
+      return {message: errorMessage(error), tone: 'danger'};
+    }
+    const message = [t(`backup.${done}`), ...lostLine(lostFiles)].join('\n');
+    return {message, tone: lostFiles > 0 ? 'caution' : 'good'};
+  }
 
   async function backUp() {
     report('pack')(0);
@@ -68,7 +72,7 @@ export function useBackupWork({replaceData, warning}) {
 
   return {
     progress,
-    outcome,
+    outcome: result && describe(result),
     backUp: () => backUp().catch(fail),
     restore: path => restore(path).catch(fail),
   };

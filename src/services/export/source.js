@@ -37,11 +37,13 @@ const isLost = async fileUri =>
 /** @returns {Promise<?{jobFile, business, isPro, isLogoLost, signatureXml}>} null once the job is deleted */
 export async function loadExportSource(jobId) {
   await photosSettled();
-  const jobFile = await loadJobFile(jobId);
+  const [jobFile, {profile, isPro}] = await Promise.all([
+    loadJobFile(jobId),
+    loadBusiness(),
+  ]);
   if (!jobFile) {
     return null;
   }
-  const {profile, isPro} = await loadBusiness();
   const {logoUri: fileUri, logoWidth: width, logoHeight: height} = profile;
   const hasLogo = isPro && fileUri !== null;
   const [isLogoLost, signatureXml] = await Promise.all([

@@ -2,9 +2,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {useColors} from '../context/ThemeContext';
+import {useElapsed} from '../hooks/useElapsed';
 import Button from './Button';
 import EmptyState from './EmptyState';
 import Screen from './Screen';
+
+// Most data arrives sooner, and a spinner would only flash and delay it.
+const BLINK_MS = 250;
 
 /** What shows in place of data that is loading (undefined), gone (null) or failed. */
 export function Pending({data, error, reload}) {
@@ -37,9 +41,11 @@ export function Pending({data, error, reload}) {
 
 export default function PendingScreen({title, loaded}) {
   return (
-    <Screen title={title}>
-      <Pending {...loaded} />
-    </Screen>
+    useElapsed(BLINK_MS) && (
+      <Screen title={title}>
+        <Pending {...loaded} />
+      </Screen>
+    )
   );
 }
 

@@ -1,10 +1,10 @@
 import FileCheck from 'lucide-react-native/icons/file-check';
 import Images from 'lucide-react-native/icons/images';
 import Printer from 'lucide-react-native/icons/printer';
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../../shared/components/Button';
 import StepTrack from '../../../shared/components/StepTrack';
+import {useElapsed} from '../../../shared/hooks/useElapsed';
 
 const ICONS = {photos: Images, print: Printer, save: FileCheck};
 // Cancel appears where Generate was, and must not catch the second half of a double tap.
@@ -12,12 +12,7 @@ const DOUBLE_TAP_MS = 500;
 
 export default function GenerateProgress({step, done, total, onCancel}) {
   const {t} = useTranslation();
-  const [isSettled, setIsSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsSettled(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+  const isSettled = useElapsed(DOUBLE_TAP_MS);
   const steps = Object.entries(ICONS).map(([value, icon]) => {
     const counts = value === step && total ? ` ${done} / ${total}` : '';
     return {value, icon, label: t(`export.steps.${value}`) + counts};

@@ -1,4 +1,5 @@
 import {useFormikContext} from 'formik';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BODY_COLORS} from '../../../rules/bodyColors';
 import {LIMITS} from '../../../rules/limits';
@@ -6,6 +7,26 @@ import Chip from '../../../shared/components/Chip';
 import ChipRow from '../../../shared/components/ChipRow';
 import TextField from '../../../shared/components/form/TextField';
 import {Swatch} from './BodyColor';
+
+const CommonColors = memo(({color, setFieldValue}) => {
+  const {t} = useTranslation();
+  return (
+    <ChipRow scrolls label={t('jobs.commonColors')}>
+      {BODY_COLORS.map(({name, hex}) => {
+        const label = t(`jobs.colors.${name}`);
+        return (
+          <Chip
+            key={name}
+            label={label}
+            selected={color === label}
+            onPress={() => setFieldValue('color', label)}>
+            <Swatch hex={hex} size={20} />
+          </Chip>
+        );
+      })}
+    </ChipRow>
+  );
+});
 
 export default function ColorField() {
   const {t} = useTranslation();
@@ -17,20 +38,7 @@ export default function ColorField() {
       placeholder={t('jobs.placeholders.color')}
       max={LIMITS.name}
       autoCapitalize="words">
-      <ChipRow scrolls label={t('jobs.commonColors')}>
-        {BODY_COLORS.map(({name, hex}) => {
-          const label = t(`jobs.colors.${name}`);
-          return (
-            <Chip
-              key={name}
-              label={label}
-              selected={values.color === label}
-              onPress={() => setFieldValue('color', label)}>
-              <Swatch hex={hex} size={20} />
-            </Chip>
-          );
-        })}
-      </ChipRow>
+      <CommonColors color={values.color} setFieldValue={setFieldValue} />
     </TextField>
   );
 }

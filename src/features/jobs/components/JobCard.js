@@ -27,7 +27,7 @@ function JobCard({
   onOpen,
 }) {
   const {t, i18n} = useTranslation();
-  const isOverdue = maintenanceDue < today();
+  const isOverdue = maintenanceDue && maintenanceDue < today();
   return (
     <Card testID="job-card" onPress={() => onOpen(id)} style={s.card}>
       <Wrap spread>

@@ -9,7 +9,7 @@ import Wrap from '../Wrap';
 
 /** Joins a field to its form, which can then focus it and scroll to it. */
 export function useFormField(name) {
-  const {fields, submitCount} = useFormikContext();
+  const {fields, errors, submitCount} = useFormikContext();
   const [{value}, meta, {setValue, setTouched}] = useField(name);
   const view = useRef(null);
   const input = useRef(null);
@@ -21,13 +21,13 @@ export function useFormField(name) {
 
   // Passing through an empty field is not yet a mistake.
   const showsError = submitCount > 0 || (meta.touched && value !== '');
-  const error = showsError ? meta.error : undefined;
+  const error = showsError ? errors[name] : undefined;
   return {
     value,
     setValue,
     setTouched,
     error,
-    anyError: meta.error,
+    anyError: errors[name],
     view,
     input,
   };

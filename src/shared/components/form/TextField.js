@@ -67,7 +67,7 @@ export default function TextField({
         }}
         onBlur={() => {
           setIsFocused(false);
-          field.setTouched(true, false);
+          field.setTouched(true);
         }}
         style={[box, s.input, multiline && s.lines, {color: colors.text}]}
         {...returnKey}

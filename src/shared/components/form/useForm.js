@@ -19,17 +19,22 @@ export function useForm({schema, initialValues, onSubmit}) {
   const revealRef = useRef(() => {});
   const isSaving = useRef(false);
 
+  const validate = values =>
+    Object.fromEntries(
+      findProblems(schema, values).map(({field, messageKey, params}) => [
+        field,
+        i18n.t(messageKey, params),
+      ]),
+    );
+  // Formik's own check after a keystroke would draw the whole form a second time.
   const formik = useFormik({
     initialValues,
     onSubmit,
-    validate: values =>
-      Object.fromEntries(
-        findProblems(schema, values).map(({field, messageKey, params}) => [
-          field,
-          i18n.t(messageKey, params),
-        ]),
-      ),
+    validate,
+    validateOnChange: false,
+    validateOnBlur: false,
   });
+  const errors = validate(formik.values);
 
   async function submit() {
     if (isSaving.current) {
@@ -38,12 +43,7 @@ export function useForm({schema, initialValues, onSubmit}) {
     isSaving.current = true;
     try {
       await formik.submitForm();
-      const faulty = findProblems(schema, formik.values).map(
-        each => each.field,
-      );
-      const first = fields.get(
-        [...fields.keys()].find(name => faulty.includes(name)),
-      );
+      const first = fields.get([...fields.keys()].find(name => errors[name]));
       if (first) {
         first.input.current?.focus();
         revealRef.current(first);
@@ -53,5 +53,5 @@ export function useForm({schema, initialValues, onSubmit}) {
     }
   }
 
-  return {...formik, fields, revealRef, submit};
+  return {...formik, errors, fields, revealRef, submit};
 }

@@ -1,0 +1,64 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {prepareSearch} from '../../../services/jobList';
+import IconButton from '../../../shared/components/IconButton';
+import {GUTTER, RADIUS, TARGET} from '../../../shared/constants/layout';
+import {useColors} from '../../../shared/context/ThemeContext';
+import {findJobs, useJobListStore} from '../../../store/jobListStore';
+
+export default function SearchBox() {
+  const {t} = useTranslation();
+  const colors = useColors();
+  const query = useJobListStore(state => state.query);
+  return (
+    <View
+      style={[
+        s.box,
+        {backgroundColor: colors.card, borderColor: colors.outline},
+      ]}>
+      <View style={s.icon}>
+        <Search size={20} color={colors.quiet} />
+      </View>
+      <TextInput
+        role="searchbox"
+        aria-label={t('jobs.search.label')}
+        placeholder={t('jobs.search.placeholder')}
+        placeholderTextColor={colors.quiet}
+        value={query}
+        onChangeText={text => findJobs({query: text})}
+        // If this fails, so does the search itself, and the list says so.
+        onFocus={() => prepareSearch().catch(() => {})}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxFontSizeMultiplier={2}
+        style={[s.input, {color: colors.text}]}
+      />
+      {query ? (
+        <View style={s.clear}>
+          <IconButton
+            icon={X}
+            color="quiet"
+            label={t('jobs.search.clear')}
+            onPress={() => findJobs({query: ''})}
+          />
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const s = StyleSheet.create({
+  box: {justifyContent: 'center', borderRadius: RADIUS.pill, borderWidth: 1},
+  icon: {position: 'absolute', left: GUTTER, pointerEvents: 'none'},
+  input: {
+    minHeight: TARGET,
+    paddingLeft: 44,
+    paddingRight: 40,
+    fontSize: 16,
+    borderRadius: RADIUS.pill,
+  },
+  clear: {position: 'absolute', right: 0},
+});

@@ -1,0 +1,31 @@
+// What the Jobs list is asked for. It is kept outside the screen, so that a keystroke
+// redraws only the search box and then the cards.
+import {Dimensions} from 'react-native';
+import {create} from 'zustand';
+import {listJobs} from '../services/jobList';
+
+const LEAST_CARD_HEIGHT = 146;
+/** Just enough to fill the screen. */
+export const FIRST_CARDS = Math.ceil(
+  Dimensions.get('screen').height / LEAST_CARD_HEIGHT,
+);
+const EVERYTHING = {query: '', filter: 'all', limit: FIRST_CARDS};
+
+export const useJobListStore = create(() => EVERYTHING);
+
+const {getState, setState} = useJobListStore;
+
+export const findJobs = change => setState({...change, limit: FIRST_CARDS});
+export const showAllJobs = () => setState(EVERYTHING);
+
+/** Doubling keeps the reading linear, however far the list is scrolled. */
+export function showMoreThan(shown) {
+  if (shown === getState().limit) {
+    setState({limit: shown * 2});
+  }
+}
+
+export async function loadRequestedJobs() {
+  const request = getState();
+  return {...request, cards: await listJobs(request)};
+}
