@@ -64,20 +64,31 @@ export function canHaveStatus(jobFile, status) {
   return status !== 'completed' || hasAfterPhoto(jobFile);
 }
 
-/** Every menu gets its Before photos before the work on any begins. */
-function nextShot(menus) {
+function awaitsAfterPhoto(menu) {
+  const {before, after} = countByStage(menu.photos);
+  return before > 0 && after === 0;
+}
+
+/** Every menu gets its Before photos before any work begins, and then its After photos. */
+function nextShot({menus}) {
+  const hasBegun = hasAfterPhoto({menus});
   const untouched = menus.find(menu => menu.photos.length === 0);
-  return untouched
-    ? {step: 'shootBefore', menuId: untouched.id}
-    : {step: 'shootAfter', menuId: menus[0].id};
+  if (untouched && !hasBegun) {
+    return {step: 'shootBefore', menuId: untouched.id, stage: 'before'};
+  }
+  const menu = menus.find(awaitsAfterPhoto) ?? (hasBegun ? null : menus[0]);
+  return menu && {step: 'shootAfter', menuId: menu.id, stage: 'after'};
 }
 
 /**
  * What the technician most likely does next.
  * @param {{template, isOutdated, isLost}[]} exports The job's PDFs, newest first.
- * @returns {{step: string, menuId?: string, pdf?: object}}
+ * @returns {{step: string, menuId?: string, stage?: string, pdf?: object}}
  */
 export function nextStep(jobFile, exports = []) {
+  if (jobFile.menus.length === 0) {
+    return {step: 'addMenu'};
+  }
   const signature = signatureState(jobFile);
   if (signature === 'outdated') {
     return {step: 'signAgain'};
@@ -88,11 +99,7 @@ export function nextStep(jobFile, exports = []) {
       ? {step: 'share', pdf}
       : {step: 'export'};
   }
-  if (jobFile.menus.length === 0) {
-    return {step: 'addMenu'};
-  }
-  if (!hasAfterPhoto(jobFile)) {
-    return nextShot(jobFile.menus);
-  }
-  return {step: signature === 'signed' ? 'export' : 'handOver'};
+  return (
+    nextShot(jobFile) ?? {step: signature === 'signed' ? 'export' : 'handOver'}
+  );
 }

@@ -87,7 +87,9 @@ export default function MenuPhotosScreen({navigation, route: {params}}) {
           />
         }
         ListFooterComponent={
-          menu.photos.length > 0 ? <NextAfterPhotos jobFile={jobFile} /> : null
+          menu.photos.length > 0 ? (
+            <NextAfterPhotos {...{jobFile, menuId}} />
+          ) : null
         }
       />
     </Screen>

@@ -11,8 +11,8 @@ import Button from '../../../shared/components/Button';
 
 const STEPS = {
   addMenu: {icon: Plus, screen: 'MenuEdit'},
-  shootBefore: {icon: Camera, screen: 'Camera', params: {stage: 'before'}},
-  shootAfter: {icon: Camera, screen: 'Camera', params: {stage: 'after'}},
+  shootBefore: {icon: Camera, screen: 'Camera'},
+  shootAfter: {icon: Camera, screen: 'Camera'},
   handOver: {icon: Signature, screen: 'Signature', params: {handOver: true}},
   signAgain: {icon: Signature, screen: 'Signature', params: {handOver: true}},
   export: {icon: FileText, screen: 'Export', params: {template: 'warranty'}},
@@ -22,7 +22,7 @@ const STEPS = {
 export default function NextStepButton({jobFile, exports}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {step, menuId, pdf} = nextStep(jobFile, exports);
+  const {step, pdf, ...shot} = nextStep(jobFile, exports);
   const {icon, screen, params} = STEPS[step];
   return (
     <Button
@@ -33,7 +33,7 @@ export default function NextStepButton({jobFile, exports}) {
           ? shareExport(pdf)
           : navigation.navigate(screen, {
               jobId: jobFile.job.id,
-              menuId,
+              ...shot,
               ...params,
             })
       }

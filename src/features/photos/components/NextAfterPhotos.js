@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
 import Signature from 'lucide-react-native/icons/signature';
 import {useTranslation} from 'react-i18next';
@@ -8,10 +9,12 @@ import Card from '../../../shared/components/Card';
 import Row from '../../../shared/components/Row';
 
 /** The ways on from a menu's photos that spare a trip back to the job. */
-export default function NextAfterPhotos({jobFile}) {
+export default function NextAfterPhotos({jobFile, menuId}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const jobId = jobFile.job.id;
+  const {step, ...shot} = nextStep(jobFile);
+  const nextMenu = jobFile.menus.find(({id}) => id === shot.menuId);
 
   function addMenu() {
     requireRoomForMenu(jobFile.menus);
@@ -20,7 +23,15 @@ export default function NextAfterPhotos({jobFile}) {
 
   return (
     <Card divided>
-      {nextStep(jobFile).step === 'handOver' && (
+      {nextMenu && nextMenu.id !== menuId && (
+        <Row
+          icon={Camera}
+          title={t(`jobs.next.${step}`)}
+          detail={nextMenu.name}
+          onPress={() => navigation.navigate('Camera', {jobId, ...shot})}
+        />
+      )}
+      {step === 'handOver' && (
         <Row
           icon={Signature}
           title={t('jobs.next.handOver')}
