@@ -17,6 +17,13 @@ describe('shareFile', () => {
     ]);
   });
 
+  test('sharing again takes no more space', async () => {
+    await share();
+    await share();
+    expect(phone.shared).toHaveLength(2);
+    expect(phone.listFiles(phone.folders.cache)).toHaveLength(1);
+  });
+
   test('a dismissal is no failure', async () => {
     phone.nextShare('dismiss');
     await expect(share()).resolves.toBeUndefined();

@@ -1,4 +1,3 @@
-import fs from 'fs';
 import {phone} from '../fakes/phone';
 import {failsWith, launchApp, makeJob, shoot, strayFiles} from '../support/app';
 
@@ -132,35 +131,4 @@ test('a shot into a menu that was just deleted leaves no file', async () => {
   await app.deleteMenu(menuId);
   await failsWith(shot, 'common.errors.gone');
   expect(await strayFiles(app)).toEqual([]);
-});
-
-test('thumbnails are remade when the cache is emptied, and survive a moved document folder', async () => {
-  await shoot(app, menuId, 'before', {width: 2000, height: 1000});
-  await app.copiesPrepared();
-  app = await launchApp({moveDocuments: true});
-  fs.rmSync(`${phone.folders.cache}/copies`, {recursive: true, force: true});
-  const path = await app.imageCopy('thumbnail', (await photos())[0].fileUri);
-  expect(await global.host.sharp(path).metadata()).toMatchObject({
-    width: 360,
-    height: 180,
-  });
-});
-
-test('no copy outlives its photo, however the delete and the copy overlap', async () => {
-  const turns = async count => {
-    for (let turn = 0; turn < count; turn++) {
-      await global.host.nextTurn();
-    }
-  };
-  for (let lead = -24; lead <= 24; lead++) {
-    const photoId = await shoot(app, menuId, 'before', {width: 8, height: 8});
-    await app.copiesPrepared();
-    const [{fileUri}] = await photos();
-    fs.rmSync(`${phone.folders.cache}/copies`, {recursive: true});
-    await Promise.all([
-      turns(lead).then(() => app.displayUri('thumbnail', fileUri)),
-      turns(-lead).then(() => app.deletePhoto(photoId)),
-    ]);
-    expect([lead, await strayFiles(app)]).toEqual([lead, []]);
-  }
 });

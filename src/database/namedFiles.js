@@ -17,6 +17,15 @@ export function filesOfMenu(db, menuId) {
   ]);
 }
 
+export function photosOfRecentJobs(db, jobCount) {
+  return selectColumn(
+    db,
+    `SELECT fileUri FROM menus JOIN photos ON photos.menuId = menus.id
+     WHERE jobId IN (SELECT id FROM jobs ORDER BY updatedAt DESC LIMIT ?)`,
+    [jobCount],
+  );
+}
+
 export function unnamedAmong(db, fileUris) {
   return selectColumn(
     db,

@@ -4,9 +4,11 @@ import {removeLeftovers} from './leftovers';
 
 const FOLDER = 'scratch';
 
+export const inScratch = name => cachePath(`${FOLDER}/${name}`);
+
 /** A path that nothing uses yet. `extension` has no dot. */
 export const scratchPath = extension =>
-  cachePath(`${FOLDER}/${newId()}${extension ? `.${extension}` : ''}`);
+  inScratch(extension ? `${newId()}.${extension}` : newId());
 
 /** For launch. It never rejects: what stays is tried again at the next one. */
 export async function clearScratch() {

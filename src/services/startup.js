@@ -13,6 +13,7 @@ import {today} from '../rules/dates';
 import {removeOlderBackups} from './backup/backupFolder';
 import {inWriteQueue} from './commit';
 import {dataFolder, listStoredFiles} from './dataFolder';
+import {removeOldPrintCopies} from './imageCopies';
 import {sweepStrayFiles} from './strayFiles';
 
 export {onDamage} from '../database/connection';
@@ -71,6 +72,7 @@ export async function launch() {
 export async function tidyAfterLaunch() {
   await sweepStrayFiles();
   await removeOlderBackups();
+  await removeOldPrintCopies();
 }
 
 /** Keeps the database and every file together under set-aside/, and starts empty. */

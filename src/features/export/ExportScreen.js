@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {TEMPLATES} from '../../rules/choices';
 import {exportNotices} from '../../rules/exportNotices';
 import {loadExports} from '../../services/export/earlierExports';
+import {preparePrint} from '../../services/export/printPlan';
 import {
   lastTemplate,
   loadExportSource,
@@ -38,6 +39,7 @@ function ExportChoices({source, exports, remembered, params, navigation}) {
   const plan = useMemo(() => planExport(source, template), [source, template]);
   const notices = exportNotices(source, plan);
   const generating = useGenerate(source);
+  useEffect(() => preparePrint(plan), [plan]);
 
   // A hand-over goes straight on to the share sheet, unless there is something to read first.
   const startAtOnce = useRef(

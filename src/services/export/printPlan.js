@@ -7,12 +7,19 @@ import {IMAGE_TYPES, renderHtml} from '../../report/renderHtml';
 import {AppError} from '../../rules/AppError';
 import {discardTemporary} from '../commit';
 import {dataPath} from '../dataFolder';
-import {imageCopy} from '../imageCopies';
+import {imageCopy, prepareCopies} from '../imageCopies';
 import {markDamaged} from './source';
 
 const TRAILER_BYTES = 32;
 // Enough to keep the native side busy, and few enough that Cancel stops soon.
 const IMAGES_AT_ONCE = 8;
+
+/** Remakes any missing print copies while the user looks at the preview. */
+export function preparePrint({images}) {
+  images
+    .filter(({kind}) => kind === 'photo')
+    .forEach(({fileUri}) => prepareCopies(fileUri, ['print']));
+}
 
 async function printCopy(fileUri) {
   try {
