@@ -102,6 +102,32 @@ test('a returning vehicle is recognised, found by its digits and taken off the c
   await app.see('No maintenance is due');
 });
 
+test('the longest unbroken values stay on a narrow screen', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({width: 320, height: 640});
+  const name = 'W'.repeat(100);
+  const overflowing = () =>
+    app
+      .text(/^W+$/)
+      .evaluateAll(texts =>
+        texts.map(text => text.getBoundingClientRect().right > innerWidth),
+      );
+  await steps.createJob(app, {
+    plate: name.slice(0, 20),
+    vin: name.slice(0, 40),
+    model: name,
+    color: name,
+    customerName: name,
+  });
+  await steps.addMenu(app, name, name);
+  await app.backTo('Job');
+  await expect.poll(overflowing).toEqual(Array(7).fill(false));
+  await app.backTo('Jobs');
+  await expect.poll(overflowing).toEqual(Array(4).fill(false));
+});
+
 for (const [timezoneId, today] of [
   ['Asia/Tokyo', '2024-02-01'],
   ['America/Los_Angeles', '2024-01-31'],

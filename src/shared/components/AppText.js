@@ -22,7 +22,8 @@ export default function AppText({
 }
 
 const s = StyleSheet.create({
-  base: {flexShrink: 1},
+  // Without minWidth, a browser won't break a word that is wider than its row.
+  base: {flexShrink: 1, minWidth: 0},
   display: {fontSize: 28, lineHeight: 36, fontWeight: '800'},
   title: {fontSize: 18, lineHeight: 25, fontWeight: '800'},
   strong: {fontSize: 16, lineHeight: 22, fontWeight: '700'},

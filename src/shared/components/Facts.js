@@ -1,18 +1,21 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import AppText from './AppText';
+
+const STACKED_FROM_SCALE = 1.4;
 
 /** @param {{facts: [string, ?string][]}} props Labels and values; an empty value is dropped. */
 export default function Facts({facts}) {
+  const isBeside = useWindowDimensions().fontScale < STACKED_FROM_SCALE;
   return (
     <View style={s.list}>
       {facts
         .filter(([, value]) => value)
         .map(([label, value]) => (
-          <View key={label} style={s.fact}>
-            <AppText kind="small" color="quiet" style={s.label}>
+          <View key={label} style={isBeside && s.fact}>
+            <AppText kind="small" color="quiet" style={isBeside && s.label}>
               {label}
             </AppText>
-            <AppText kind="label" style={s.value}>
+            <AppText kind="label" style={isBeside && s.value}>
               {value}
             </AppText>
           </View>
@@ -25,5 +28,5 @@ const s = StyleSheet.create({
   list: {gap: 8},
   fact: {flexDirection: 'row', gap: 8},
   label: {flex: 5},
-  value: {flex: 6, fontWeight: '600'},
+  value: {flex: 6},
 });
