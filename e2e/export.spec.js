@@ -94,3 +94,17 @@ test('Settings switch the language and paper of the app and its PDFs', async ({
   expect(pdf.pageSize).toEqual({width: 612, height: 792});
   expect(pdf.pages[0]).toContain('施工報告書');
 });
+
+test('a job with no term becomes proof of service, and drops the wording in one tap', async ({
+  app,
+}) => {
+  await app.tap(app.row('Warranty'));
+  await app.tap(app.control('radio', 'None'));
+  await app.tap('warranty.withoutTerm.clear');
+  await app.tap('Save');
+  await app.tap('Hand over');
+  const pdf = await app.downloadPdf(() => steps.sign(app));
+  expect(pdf.name).toMatch(/^Certificate-of-Service_/);
+  expect(pdf.pages[0]).toContain('No warranty term');
+  expect(pdf.pages[0]).not.toContain('Coverage');
+});

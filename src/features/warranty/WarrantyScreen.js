@@ -3,12 +3,14 @@ import {formatLongDate, warrantyEnd} from '../../rules/dates';
 import {warrantySchema} from '../../rules/schemas';
 import {loadJobFile} from '../../services/jobs';
 import {saveWarranty} from '../../services/warranty';
+import Button from '../../shared/components/Button';
 import Card from '../../shared/components/Card';
 import Facts from '../../shared/components/Facts';
 import DateField from '../../shared/components/form/DateField';
 import FormScreen from '../../shared/components/form/FormScreen';
 import TermsFields from '../../shared/components/form/TermsFields';
 import {formValues} from '../../shared/components/form/useForm';
+import Notice from '../../shared/components/Notice';
 import PendingScreen from '../../shared/components/PendingScreen';
 import {useDraftForm, useFormSource} from '../../store/useDraftForm';
 
@@ -30,6 +32,26 @@ function EndDate({values, jobDate}) {
         ]}
       />
     </Card>
+  );
+}
+
+/** A wash with no warranty shouldn't carry the coating's promises by oversight. */
+function WordingWithoutTerm({form: {values, setValues}}) {
+  const {t} = useTranslation();
+  const term = warrantySchema.shape.termMonths.safeParse(
+    values.termMonths,
+  ).data;
+  return (
+    term === 0 &&
+    Boolean(values.coverage) && (
+      <Notice tone="caution" message={t('warranty.withoutTerm.message')}>
+        <Button
+          kind="link"
+          label={t('warranty.withoutTerm.clear')}
+          onPress={() => setValues({...values, coverage: '', exclusions: ''})}
+        />
+      </Notice>
+    )
   );
 }
 
@@ -56,6 +78,7 @@ function WarrantyForm({source, navigation}) {
           startAt={job.jobDate}
         />
         <EndDate values={form.values} jobDate={job.jobDate} />
+        <WordingWithoutTerm form={form} />
       </TermsFields>
     </FormScreen>
   );
