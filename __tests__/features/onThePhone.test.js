@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import fs from 'fs';
 import {phone} from '../fakes/phone';
-import {backupBytes, launchApp, makeJob} from '../support/app';
+import {backupBytes, launchApp, makeJob, sign} from '../support/app';
 import {find, openApp, see, tap, type} from '../support/screens';
 
 jest.setTimeout(120_000);
@@ -46,6 +46,22 @@ test('a shot on a full phone shows the toast and saves nothing', async () => {
   await tap('Take photo');
   await see(/low on storage/);
   expect(await see('Before: 0 saved')).toBeOnTheScreen();
+});
+
+test('Generate asks about the signature as it is now, not as the screen last saw it', async () => {
+  const app = await launchApp();
+  const {jobId} = await makeJob(app);
+  await app.saveProfile({companyName: 'Gloss Mobile'});
+  await sign(app, jobId);
+  const {signature} = await app.loadJobFile(jobId);
+  openApp();
+  await tap(/ハリアー/);
+  await tap('Export the warranty');
+  await find('button', 'Generate and share');
+  fs.rmSync(app.dataPath(signature.fileUri));
+  await tap('Generate and share');
+  await find('button', 'Leave it blank');
+  expect(phone.printed).toEqual([]);
 });
 
 test('damaged records are reported, and Restore brings the app back', async () => {

@@ -38,7 +38,7 @@ function ExportChoices({source, exports, remembered, params, navigation}) {
   const [template, setTemplate] = useState(params.template ?? remembered);
   const plan = useMemo(() => planExport(source, template), [source, template]);
   const notices = exportNotices(source, plan);
-  const generating = useGenerate(source);
+  const generating = useGenerate(params.jobId);
   useEffect(() => preparePrint(plan), [plan]);
 
   // A hand-over goes straight on to the share sheet, unless there is something to read first.

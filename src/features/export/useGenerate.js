@@ -5,15 +5,15 @@ import {useTranslation} from 'react-i18next';
 import {signatureNotice} from '../../rules/exportNotices';
 import {shareExport} from '../../services/export/earlierExports';
 import {generatePdf} from '../../services/export/generate';
+import {requireExportSource} from '../../services/export/source';
 import {confirm} from '../../shared/components/Confirm';
 import {showError} from '../../shared/components/Toast';
 import {describeNotice} from './describeNotice';
 
 /** From the tap on Generate to the share sheet, with the questions on the way. */
-export function useGenerate(source) {
+export function useGenerate(jobId) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const jobId = source.jobFile.job.id;
   const run = useRef(null);
   const [{progress, error, record}, setState] = useState({});
   const [companyQuestion, setCompanyQuestion] = useState(null);
@@ -25,7 +25,7 @@ export function useGenerate(source) {
     ).finally(() => setCompanyQuestion(null));
   }
 
-  async function acceptsSignatureLine(template) {
+  async function acceptsSignatureLine(source, template) {
     const notice = template === 'warranty' && signatureNotice(source);
     if (!notice) {
       return true;
@@ -56,9 +56,11 @@ export function useGenerate(source) {
     const {signal} = run.current;
     const show = state => signal.aborted || setState(state);
     try {
+      // Read afresh: just after an edit, the screen may still show the job as it was.
+      const source = await requireExportSource(jobId);
       const hasCompany =
         source.business.companyName || (await askCompany({canSkip: true}));
-      if (hasCompany && (await acceptsSignatureLine(template))) {
+      if (hasCompany && (await acceptsSignatureLine(source, template))) {
         const onStep = step => show({progress: step});
         const made = await generatePdf(jobId, template, {signal, onStep});
         show({record: made});

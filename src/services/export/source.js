@@ -2,6 +2,7 @@
 import {exists} from '../../device/files';
 import {readFlag, writeFlag} from '../../device/flags';
 import {planReport} from '../../report/planReport';
+import {AppError} from '../../rules/AppError';
 import {TEMPLATES} from '../../rules/choices';
 import {today} from '../../rules/dates';
 import {signatureNotice} from '../../rules/exportNotices';
@@ -56,6 +57,14 @@ export async function loadExportSource(jobId) {
   const logo = hasLogo && !isLogoLost ? {fileUri, width, height} : null;
   const business = {...profile, logo};
   return {jobFile, business, isPro, isLogoLost, signatureXml};
+}
+
+export async function requireExportSource(jobId) {
+  const source = await loadExportSource(jobId);
+  if (!source) {
+    throw new AppError('common.errors.gone');
+  }
+  return source;
 }
 
 export function planExport(source, template) {
