@@ -18,7 +18,7 @@ const FLAGS = [
 const NO_HOSTS = '--host-resolver-rules=MAP * ~NOTFOUND';
 const PRINT_TIMEOUT_MS = 120_000;
 
-async function launchChromium({args = [], ...options} = {}) {
+async function launchChromium(args = []) {
   const executablePath = findChromium();
   if (!executablePath) {
     throw new Error('Install Chromium or Chrome, or set CHROME_PATH to it.');
@@ -26,7 +26,9 @@ async function launchChromium({args = [], ...options} = {}) {
   return chromium.launch({
     executablePath,
     args: [...FLAGS, ...args],
-    ...options,
+    // Playwright would swallow these, and leave the server running with no printer.
+    handleSIGHUP: false,
+    handleSIGTERM: false,
   });
 }
 
@@ -44,7 +46,7 @@ function loadAsFile(page, html) {
  * `print(html, 'a4' | 'letter')` starts at the load event, as phones do.
  */
 async function openPrinter({allowFiles = false} = {}) {
-  const browser = await launchChromium({args: [NO_HOSTS]});
+  const browser = await launchChromium([NO_HOSTS]);
   const context = await browser.newContext({
     javaScriptEnabled: false,
     offline: true,
@@ -61,7 +63,11 @@ async function openPrinter({allowFiles = false} = {}) {
     }
   }
 
-  return {print, close: () => browser.close()};
+  return {
+    print,
+    isOpen: () => browser.isConnected(),
+    close: () => browser.close(),
+  };
 }
 
 module.exports = {launchChromium, openPrinter};

@@ -23,7 +23,10 @@ async function serve({folder, port}) {
 
   async function print(request, response, paper) {
     const html = await text(request);
-    printer ??= openPrinter();
+    // One that failed to start, or has crashed since, is replaced.
+    printer = Promise.resolve(printer)
+      .catch(() => null)
+      .then(last => (last?.isOpen() ? last : openPrinter()));
     const pdf = await (await printer).print(html, paper);
     response
       .writeHead(200, {
