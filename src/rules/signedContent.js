@@ -1,6 +1,6 @@
 // What the customer sees before signing. The signature keeps a snapshot of it,
 // and is never printed under anything else.
-export const SIGNED_PARTS = ['vehicle', 'menus', 'warranty', 'damage'];
+const SIGNED_PARTS = ['vehicle', 'menus', 'warranty', 'damage'];
 
 export function photosInStage(menus, stage) {
   return menus.flatMap(menu =>

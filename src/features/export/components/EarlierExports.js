@@ -34,8 +34,7 @@ function EarlierExport({record, isPro, disabled, onGenerate, onDelete}) {
   } = record;
   const facts = [
     formatMoment(createdAt, i18n.language),
-    t('export.pages', {count: pageCount}),
-    formatBytes(byteCount),
+    `${t('export.pages', {count: pageCount})} · ${formatBytes(byteCount)}`,
   ];
   const remake = isLost ? 'again' : isPro && watermarked && 'clean';
 
@@ -58,7 +57,7 @@ function EarlierExport({record, isPro, disabled, onGenerate, onDelete}) {
         <View style={s.texts}>
           <AppText kind="strong">{t(`export.templates.${template}`)}</AppText>
           <AppText kind="small" color="quiet">
-            {facts.join(' · ')}
+            {facts.join('\n')}
           </AppText>
         </View>
         <IconButton
