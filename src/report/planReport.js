@@ -28,6 +28,12 @@ function imagesOn(sheets) {
   return Array.from(kinds, ([fileUri, kind]) => ({kind, fileUri}));
 }
 
+/** Every photo and page asks for the same few labels, and each look-up is slow. */
+function remembering(t) {
+  const labels = {};
+  return (key, params) => (params ? t(key, params) : (labels[key] ??= t(key)));
+}
+
 /**
  * Lays a job out as pages. A photo whose file is gone has `missing: true`, and a
  * null signature prints a blank line.
@@ -37,13 +43,14 @@ function imagesOn(sheets) {
  * @returns {Plan}
  */
 export function planReport(jobFile, options) {
-  const {template, business, isPro, t} = options;
+  const {template, business, isPro} = options;
+  const t = remembering(options.t);
   const {paper, language} = business;
   const size = SHEET_SIZES[paper];
   const kind = documentKind(template, jobFile.warranty.termMonths);
   const title = t(`report.titles.${kind}`);
   const width = size.width - 2 * MARGINS.side;
-  const doc = {...jobFile, ...options, kind, title, language, width};
+  const doc = {...jobFile, ...options, t, kind, title, language, width};
 
   const header = pageHeader(doc);
   const top = MARGINS.top + header.height;

@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Button from '../../../shared/components/Button';
@@ -11,8 +12,10 @@ export default function FirstPages({plan, signatureXml, onOpen}) {
   const {t} = useTranslation();
   const total = plan.sheets.length;
   const room = Math.min(useWindowDimensions().width, MAX_WIDTH) - 2 * GUTTER;
-  const [pages, width] =
-    total > 1 ? [[1, 2], (room - GAP) / 2] : [[1], room * ALONE_SHARE];
+  const width = total > 1 ? (room - GAP) / 2 : room * ALONE_SHARE;
+  // The screen opens with the first page, and the second follows.
+  const hasOpened = useDeferredValue(true, false);
+  const pages = total > 1 && hasOpened ? [1, 2] : [1];
   return (
     <>
       <SectionTitle
@@ -23,7 +26,7 @@ export default function FirstPages({plan, signatureXml, onOpen}) {
           onPress={() => onOpen(1)}
         />
       </SectionTitle>
-      <View style={s.pages}>
+      <View style={[s.pages, total === 1 && s.alone]}>
         {pages.map(page => (
           <Page
             key={page}
@@ -39,5 +42,6 @@ export default function FirstPages({plan, signatureXml, onOpen}) {
 }
 
 const s = StyleSheet.create({
-  pages: {flexDirection: 'row', justifyContent: 'center', gap: GAP},
+  pages: {flexDirection: 'row', gap: GAP},
+  alone: {justifyContent: 'center'},
 });
