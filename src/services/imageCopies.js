@@ -56,7 +56,8 @@ export async function displayUri(kind, fileUri) {
 }
 
 export function prepareCopies(fileUri, kinds = KINDS) {
-  for (const kind of kinds) {
+  const isNew = kind => !pathsInUse.has(copyPath(kind, fileUri));
+  for (const kind of kinds.filter(isNew)) {
     inBackground(() => imageCopy(kind, fileUri)).catch(() => {});
   }
 }

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {signatureNotice} from '../../rules/exportNotices';
 import {shareExport} from '../../services/export/earlierExports';
 import {generatePdf} from '../../services/export/generate';
-import {requireExportSource} from '../../services/export/source';
+import {loadExportRecords} from '../../services/export/source';
 import {confirm} from '../../shared/components/Confirm';
 import {showError} from '../../shared/components/Toast';
 import {describeNotice} from './describeNotice';
@@ -25,8 +25,8 @@ export function useGenerate(jobId) {
     ).finally(() => setCompanyQuestion(null));
   }
 
-  async function acceptsSignatureLine(source, template) {
-    const notice = template === 'warranty' && signatureNotice(source);
+  async function acceptsSignatureLine(records, template) {
+    const notice = template === 'warranty' && signatureNotice(records);
     if (!notice) {
       return true;
     }
@@ -48,6 +48,18 @@ export function useGenerate(jobId) {
     return answer;
   }
 
+  async function passesQuestions(template) {
+    // Read afresh: just after an edit, the screen may still show the job as it was.
+    const records = await loadExportRecords(jobId);
+    if (!records) {
+      // Generating then says that the job is deleted.
+      return true;
+    }
+    const hasCompany =
+      records.profile.companyName || (await askCompany({canSkip: true}));
+    return hasCompany && acceptsSignatureLine(records, template);
+  }
+
   async function start(template) {
     if (run.current) {
       return;
@@ -56,11 +68,7 @@ export function useGenerate(jobId) {
     const {signal} = run.current;
     const show = state => signal.aborted || setState(state);
     try {
-      // Read afresh: just after an edit, the screen may still show the job as it was.
-      const source = await requireExportSource(jobId);
-      const hasCompany =
-        source.business.companyName || (await askCompany({canSkip: true}));
-      if (hasCompany && (await acceptsSignatureLine(source, template))) {
+      if (await passesQuestions(template)) {
         const onStep = step => show({progress: step});
         const made = await generatePdf(jobId, template, {signal, onStep});
         show({record: made});

@@ -9,7 +9,7 @@ import {commit, discardTemporary, requireRow} from '../commit';
 import {EXPORTS, newFileUri} from '../dataFolder';
 import {blameFullDisk, requireRoomFor} from '../space';
 import {planToHtml, printVerified} from './printPlan';
-import {planExport, requireExportSource} from './source';
+import {loadExportSource, planExport} from './source';
 
 // A print copy in the cache, and the same again in the PDF.
 const BYTES_PER_IMAGE = 600 * 1024;
@@ -67,7 +67,10 @@ export async function generatePdf(jobId, template, {onStep, signal} = {}) {
   let pdf;
   try {
     begin('photos');
-    const source = await requireExportSource(jobId);
+    const source = await loadExportSource(jobId);
+    if (!source) {
+      throw new AppError('common.errors.gone');
+    }
     const plan = planExport(source, template);
     await requireRoomFor(plan.images.length * BYTES_PER_IMAGE);
     const html = await planToHtml(plan, (done, total) =>

@@ -2,7 +2,6 @@
 import {exists} from '../../device/files';
 import {readFlag, writeFlag} from '../../device/flags';
 import {planReport} from '../../report/planReport';
-import {AppError} from '../../rules/AppError';
 import {TEMPLATES} from '../../rules/choices';
 import {today} from '../../rules/dates';
 import {signatureNotice} from '../../rules/exportNotices';
@@ -35,21 +34,32 @@ export function markDamaged(fileUri) {
 const isLost = async fileUri =>
   damagedFiles.has(fileUri) || !(await exists(dataPath(fileUri)));
 
-/** @returns {Promise<?{jobFile, business, isPro, isLogoLost, signatureXml}>} null once the job is deleted */
-export async function loadExportSource(jobId) {
+/** @returns {Promise<?{jobFile, profile, isPro, signatureXml}>} null once the job is deleted */
+export async function loadExportRecords(jobId) {
   await photosSettled();
   const [jobFile, {profile, isPro}] = await Promise.all([
     loadJobFile(jobId),
     loadBusiness(),
   ]);
-  if (!jobFile) {
+  const signatureXml =
+    jobFile?.signature && (await readSignatureImage(jobFile.signature));
+  return jobFile && {jobFile, profile, isPro, signatureXml};
+}
+
+/**
+ * The records, with each photo and the logo checked against its file.
+ * @returns {Promise<?{jobFile, business, isPro, isLogoLost, signatureXml}>}
+ */
+export async function loadExportSource(jobId) {
+  const records = await loadExportRecords(jobId);
+  if (!records) {
     return null;
   }
+  const {jobFile, profile, isPro, signatureXml} = records;
   const {logoUri: fileUri, logoWidth: width, logoHeight: height} = profile;
   const hasLogo = isPro && fileUri !== null;
-  const [isLogoLost, signatureXml] = await Promise.all([
+  const [isLogoLost] = await Promise.all([
     hasLogo && isLost(fileUri),
-    jobFile.signature && readSignatureImage(jobFile.signature),
     ...allPhotos(jobFile).map(async photo => {
       photo.missing = await isLost(photo.fileUri);
     }),
@@ -57,14 +67,6 @@ export async function loadExportSource(jobId) {
   const logo = hasLogo && !isLogoLost ? {fileUri, width, height} : null;
   const business = {...profile, logo};
   return {jobFile, business, isPro, isLogoLost, signatureXml};
-}
-
-export async function requireExportSource(jobId) {
-  const source = await loadExportSource(jobId);
-  if (!source) {
-    throw new AppError('common.errors.gone');
-  }
-  return source;
 }
 
 export function planExport(source, template) {
